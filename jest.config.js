@@ -1,0 +1,29 @@
+// Packages that publish ES modules or JSX under the `react-native` condition.
+const UNCOMPILED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'mobx[^/]*',
+  'react-error-boundary',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  modulePathIgnorePatterns: ['<rootDir>/(android|build|ios|server)/'],
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
+  testTimeout: 30000,
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '<rootDir>/test/support/jest_setup.js',
+  ],
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
+  ],
+};
