@@ -1,0 +1,7 @@
+import createJournal from './001_create_journal';
+
+/**
+ * Each migration is a list of statements. A database's `user_version` is the
+ * number of migrations applied to it. A released migration is never edited.
+ */
+export const MIGRATIONS = [createJournal];

@@ -1,0 +1,17 @@
+import uuid from 'react-native-uuid';
+
+// Part of the stored format: changing it would give a prompt a second response.
+const RESPONSE_NAMESPACE = '6f1c0a52-93d7-4b0e-8a34-5de1f7c2b9a8';
+
+export function createId() {
+  return uuid.v4();
+}
+
+export function getPromptId({date, source, slot}) {
+  return `${date}:${source}:${slot}`;
+}
+
+/** Returns the entry id that every device gives the response to `promptId`. */
+export function getResponseEntryId(promptId) {
+  return uuid.v5(promptId, RESPONSE_NAMESPACE);
+}
