@@ -1,0 +1,2 @@
+/** Receives the services before the app mounts, and fills an empty journal. */
+export async function seedSampleJournal() {}

@@ -1,0 +1,132 @@
+import {addCaptureListeners, cancelPointer} from './dom_events';
+
+const MIDDLE_BUTTON = 1;
+const ERASER_BUTTON = 5;
+
+function isStylusEvent(event) {
+  return (
+    event.pointerType === 'pen' ||
+    (event.pointerType === 'mouse' && !event.shiftKey)
+  );
+}
+
+/**
+ * Turns pen and mouse events on `element` into StylusView's events, and keeps
+ * them from its children, along with any touch that overlaps a stroke. Returns
+ * a function that removes the listeners.
+ */
+export function addStylusListeners(element, getHandlers) {
+  const forwardedTouches = new Map();
+  const blockedPointerIds = new Set();
+  let stroke = null;
+
+  function getPosition(event, bounds = element.getBoundingClientRect()) {
+    return {x: event.clientX - bounds.left, y: event.clientY - bounds.top};
+  }
+
+  function emitSamples(phase, events = [], predictedEvents = []) {
+    const bounds = element.getBoundingClientRect();
+    const createSample = event => ({
+      ...getPosition(event, bounds),
+      pressure: event.pressure,
+      t: event.timeStamp,
+    });
+    getHandlers().onSamples?.({
+      phase,
+      samples: events.map(createSample),
+      predictedSamples: predictedEvents.map(createSample),
+      isEraser: stroke.isEraser,
+    });
+  }
+
+  function finishStroke(phase) {
+    emitSamples(phase);
+    stroke = null;
+  }
+
+  function beginStroke(event) {
+    forwardedTouches.forEach(downEvent => {
+      cancelPointer(downEvent);
+      blockedPointerIds.add(downEvent.pointerId);
+    });
+    element.setPointerCapture(event.pointerId);
+    stroke = {
+      pointerId: event.pointerId,
+      isEraser: event.button === ERASER_BUTTON,
+    };
+    emitSamples('begin', [event]);
+  }
+
+  function handlePointerDown(event) {
+    blockedPointerIds.delete(event.pointerId);
+    if (!stroke && !isStylusEvent(event)) {
+      forwardedTouches.set(event.pointerId, event);
+      return;
+    }
+    event.preventDefault();
+    event.stopPropagation();
+    if (!stroke && event.button === MIDDLE_BUTTON) {
+      getHandlers().onDoubleTap?.({
+        ...getPosition(event),
+        action: 'switchEraser',
+      });
+    } else if (!stroke && [0, ERASER_BUTTON].includes(event.button)) {
+      beginStroke(event);
+    }
+    blockedPointerIds.add(event.pointerId);
+  }
+
+  function handlePointerMove(event) {
+    if (blockedPointerIds.has(event.pointerId) || isStylusEvent(event)) {
+      event.stopPropagation();
+    }
+    if (event.pointerId === stroke?.pointerId) {
+      const coalescedEvents = event.getCoalescedEvents();
+      emitSamples(
+        'move',
+        coalescedEvents.length > 0 ? coalescedEvents : [event],
+        event.getPredictedEvents(),
+      );
+    }
+  }
+
+  function handlePointerEnd(event) {
+    forwardedTouches.delete(event.pointerId);
+    if (blockedPointerIds.delete(event.pointerId)) {
+      event.stopPropagation();
+    }
+    if (event.pointerId === stroke?.pointerId) {
+      finishStroke(event.type === 'pointerup' ? 'end' : 'cancel');
+    }
+  }
+
+  function handleContextMenu(event) {
+    event.preventDefault();
+    if (event.pointerType !== 'touch') {
+      getHandlers().onSqueeze?.({...getPosition(event), action: 'showPalette'});
+    }
+  }
+
+  // React Native's responder system listens to touch events, not pointer events.
+  function handleTouchStart(event) {
+    if (stroke) {
+      event.preventDefault();
+      event.stopPropagation();
+    }
+  }
+
+  const removeListeners = addCaptureListeners(element, {
+    pointerdown: handlePointerDown,
+    pointermove: handlePointerMove,
+    pointerup: handlePointerEnd,
+    pointercancel: handlePointerEnd,
+    contextmenu: handleContextMenu,
+    touchstart: handleTouchStart,
+  });
+  return () => {
+    removeListeners();
+    if (stroke) {
+      finishStroke('cancel');
+    }
+  };
+}

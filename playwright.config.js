@@ -1,0 +1,98 @@
+const {createHash} = require('node:crypto');
+const fs = require('node:fs');
+const path = require('node:path');
+const {defineConfig} = require('@playwright/test');
+const {HOST, getPorts} = require('./dev/ports');
+const {SERVER_DIRECTORY, getServerToolPath} = require('./dev/server_tools');
+
+/** Ports derived from this checkout's path, so that no other one answers. */
+function getTestPorts() {
+  const hash = createHash('sha256').update(__dirname).digest().readUInt16BE();
+  const firstPort = 20000 + 2 * (hash % 5000);
+  return getPorts({preview: firstPort, api: firstPort + 1});
+}
+
+function findChromium() {
+  const names = ['chromium', 'chromium-browser', 'google-chrome'];
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    process.env.PATH.split(path.delimiter)
+      .flatMap(directory => names.map(name => path.join(directory, name)))
+      .find(candidatePath => fs.existsSync(candidatePath));
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is not on PATH. Install it or set CHROMIUM_PATH.',
+    );
+  }
+  return executablePath;
+}
+
+const ports = getTestPorts();
+
+const previewServer = {
+  name: 'preview',
+  // One bundle loads faster than the development server's many modules.
+  command: 'vite build --logLevel error && vite preview',
+  // Development mode keeps the checks of React and MobX State Tree.
+  env: {
+    NODE_ENV: 'development',
+    PREVIEW_PORT: ports.preview,
+    API_PORT: ports.api,
+  },
+  url: `http://${HOST}:${ports.preview}`,
+  reuseExistingServer: true,
+  timeout: 300000,
+};
+
+function createApiServer() {
+  return {
+    name: 'api',
+    command: `"${getServerToolPath('python')}" -m dev --host ${HOST} --port ${
+      ports.api
+    } --temporary-database`,
+    cwd: SERVER_DIRECTORY,
+    url: `http://${HOST}:${ports.api}/health`,
+    reuseExistingServer: true,
+    timeout: 120000,
+    // The server drops its temporary database on SIGTERM.
+    gracefulShutdown: {signal: 'SIGTERM', timeout: 10000},
+  };
+}
+
+module.exports = defineConfig({
+  outputDir: 'build/test_results',
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  timeout: 90000,
+  expect: {timeout: 10000},
+  metadata: {apiUrl: `http://${HOST}:${ports.api}`},
+  use: {
+    baseURL: previewServer.url,
+    viewport: {width: 390, height: 844},
+    hasTouch: true,
+    locale: 'en-GB',
+    actionTimeout: 20000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: findChromium()},
+  },
+  projects: [
+    {name: 'e2e', testDir: 'test/e2e'},
+    {
+      name: 'accessibility',
+      testDir: 'test/screenshots',
+      testMatch: '*.js',
+      grep: /390x844|1180x820/,
+    },
+    {
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      testMatch: '*.js',
+      fullyParallel: false,
+      use: {deviceScaleFactor: 2},
+    },
+  ],
+  webServer: process.env.SKIP_API
+    ? [previewServer]
+    : [previewServer, createApiServer()],
+});

@@ -1,0 +1,5 @@
+export default class PromptService {
+  constructor({baseUrl}) {
+    this.baseUrl = baseUrl;
+  }
+}

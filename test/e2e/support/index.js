@@ -1,0 +1,6 @@
+export * from './accessibility';
+export * from './app';
+export * from './fixtures';
+export * from './input';
+export * from './pixels';
+export * from './screenshots';
