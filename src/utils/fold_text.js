@@ -2,7 +2,6 @@
 // variation selectors. Other combining marks, such as Devanagari vowel signs,
 // spell a different word and are kept.
 const OPTIONAL_MARKS =
-  // eslint-disable-next-line no-misleading-character-class
   /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\u0670\ufe00-\ufe0f]/g;
 
 // Characters that Unicode normalisation does not decompose.

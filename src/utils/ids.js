@@ -1,4 +1,6 @@
 import uuid from 'react-native-uuid';
+// react-native-uuid 2.0.4 computes v5 from a hexadecimal digest, against RFC 9562.
+import {v5 as createNameBasedId} from 'uuid';
 
 // Part of the stored format: changing it would give a prompt a second response.
 const RESPONSE_NAMESPACE = '6f1c0a52-93d7-4b0e-8a34-5de1f7c2b9a8';
@@ -13,5 +15,5 @@ export function getPromptId({date, source, slot}) {
 
 /** Returns the entry id that every device gives the response to `promptId`. */
 export function getResponseEntryId(promptId) {
-  return uuid.v5(promptId, RESPONSE_NAMESPACE);
+  return createNameBasedId(promptId, RESPONSE_NAMESPACE);
 }

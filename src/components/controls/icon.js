@@ -1,0 +1,15 @@
+import {useTheme} from '../../theme/theme';
+import {ICON_STROKE_WIDTH} from '../../theme/tokens';
+
+/** Draws `icon`, a lucide component, in the theme colour `tone`. */
+export function Icon({icon: Glyph, size = 20, tone = 'text'}) {
+  const {colours} = useTheme();
+  return (
+    <Glyph
+      aria-hidden
+      size={size}
+      color={colours[tone]}
+      strokeWidth={ICON_STROKE_WIDTH}
+    />
+  );
+}

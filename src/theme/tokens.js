@@ -1,0 +1,77 @@
+export const LIGHT_COLOURS = {
+  background: '#FAF7F1',
+  surface: '#FFFFFF',
+  surfaceInset: '#F0EBE0',
+  text: '#24211C',
+  textSecondary: '#6B6457',
+  border: '#E4DDCF',
+  controlTrack: '#D5CCB9',
+  controlThumb: '#FFFFFF',
+  accent: '#AE4C08',
+  accentBackground: '#FBEBD9',
+  onAccent: '#FFFFFF',
+  danger: '#BA2F27',
+  dangerBackground: '#FBE7E3',
+  onDanger: '#FFFFFF',
+};
+
+export const DARK_COLOURS = {
+  background: '#1A2029',
+  surface: '#242C38',
+  surfaceInset: '#141920',
+  text: '#ECE8E0',
+  textSecondary: '#A3A9B3',
+  border: '#343E4C',
+  controlTrack: '#4A5667',
+  controlThumb: '#FFFFFF',
+  accent: '#FFA24D',
+  accentBackground: '#3A3026',
+  onAccent: '#1A2029',
+  danger: '#FF8F85',
+  dangerBackground: '#40292C',
+  onDanger: '#1A2029',
+};
+
+export const FONTS = {
+  serif: 'Literata-Regular',
+  serifItalic: 'Literata-Italic',
+  serifSemiBold: 'Literata-SemiBold',
+  sans: 'Inter-Regular',
+  sansMedium: 'Inter-Medium',
+  sansSemiBold: 'Inter-SemiBold',
+};
+
+export const TEXT_VARIANTS = {
+  title: {fontFamily: FONTS.serifSemiBold, fontSize: 30, lineHeight: 38},
+  heading: {fontFamily: FONTS.serifSemiBold, fontSize: 22, lineHeight: 29},
+  name: {fontFamily: FONTS.serifSemiBold, fontSize: 17, lineHeight: 23},
+  prompt: {fontFamily: FONTS.serif, fontSize: 17, lineHeight: 24},
+  body: {fontFamily: FONTS.sans, fontSize: 15, lineHeight: 21},
+  label: {fontFamily: FONTS.sansMedium, fontSize: 15, lineHeight: 21},
+  button: {fontFamily: FONTS.sansSemiBold, fontSize: 15, lineHeight: 21},
+  caption: {fontFamily: FONTS.sans, fontSize: 13, lineHeight: 18},
+  overline: {
+    fontFamily: FONTS.sansSemiBold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
+};
+
+export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
+export const RADII = {control: 10, card: 12, sheet: 20, pill: 999};
+
+export const SHADOWS = {
+  raised: '0 1px 3px rgba(0, 0, 0, 0.16)',
+  floating: '0 6px 20px rgba(0, 0, 0, 0.16)',
+};
+
+export const TOUCH_TARGET = 44;
+export const ICON_STROKE_WIDTH = 1.75;
+
+/** The widest that a form or a column of text grows. */
+export const READABLE_WIDTH = 640;
+
+/** Windows narrower than this use the phone layout. */
+export const COMPACT_WIDTH = 600;
