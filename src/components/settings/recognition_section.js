@@ -1,0 +1,3 @@
+export function RecognitionSection() {
+  return null;
+}

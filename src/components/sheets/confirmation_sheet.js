@@ -1,0 +1,23 @@
+import {Button} from '../controls/button';
+import {Text} from '../controls/text';
+import {Sheet, useCloseSheet} from './sheet';
+
+/** Payload: `{title, message, confirmLabel, isDestructive}`. Resolves to true if confirmed. */
+export function ConfirmationSheet({payload}) {
+  const closeSheet = useCloseSheet();
+  const footer = (
+    <>
+      <Button
+        label={payload.confirmLabel}
+        variant={payload.isDestructive ? 'danger' : 'primary'}
+        onPress={() => closeSheet(true)}
+      />
+      <Button label="Cancel" variant="secondary" onPress={() => closeSheet()} />
+    </>
+  );
+  return (
+    <Sheet title={payload.title} footer={footer}>
+      <Text tone="textSecondary">{payload.message}</Text>
+    </Sheet>
+  );
+}

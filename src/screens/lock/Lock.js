@@ -1,0 +1,34 @@
+import LockIcon from 'lucide-react-native/icons/lock';
+import {observer} from 'mobx-react';
+import {useEffect} from 'react';
+import {Keyboard, StyleSheet} from 'react-native';
+import {SheetManager} from 'react-native-actions-sheet';
+import {Button} from '../../components/controls/button';
+import {MessageState} from '../../components/controls/message_state';
+import {Screen} from '../../components/controls/screen';
+import {useStores} from '../../stores/stores_context';
+
+export const LockScreen = observer(function LockView() {
+  const {lock} = useStores();
+
+  // Sheets and the keyboard are separate windows, which this screen cannot cover.
+  useEffect(() => {
+    Keyboard.dismiss();
+    SheetManager.hideAll();
+  }, []);
+
+  return (
+    <Screen style={StyleSheet.absoluteFill}>
+      <MessageState
+        icon={LockIcon}
+        title="Dayleaf is locked"
+        message="Use your face, fingerprint or passcode to open your journal.">
+        <Button
+          label="Unlock"
+          isBusy={lock.isAuthenticating}
+          onPress={() => lock.unlock()}
+        />
+      </MessageState>
+    </Screen>
+  );
+});

@@ -1,0 +1,10 @@
+import {LibraryScreen} from '../library/Library';
+import {Stack, STACK_OPTIONS} from './stack';
+
+export function LibraryStack() {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Library" component={LibraryScreen} />
+    </Stack.Navigator>
+  );
+}
