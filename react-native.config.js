@@ -1,0 +1,7 @@
+const path = require('node:path');
+
+module.exports = {
+  dependencies: {
+    'dayleaf-native': {root: path.join(__dirname, 'native')},
+  },
+};

@@ -1,0 +1,19 @@
+import {toByteArray} from 'base64-js';
+import {NativeModules, processColor} from 'react-native';
+
+/** Literata with the system's fallback fonts, shaping and direction. */
+export const textRenderer = {
+  async renderLine({text, fontSize, colour, scale}) {
+    const {base64, width, height, baseline} =
+      await NativeModules.DayleafTextRenderer.renderLine(
+        text,
+        fontSize,
+        processColor(colour),
+        scale,
+      );
+    return {png: toByteArray(base64), width, height, baseline};
+  },
+
+  measureWidths: ({texts, fontSize}) =>
+    NativeModules.DayleafTextRenderer.measureWidths(texts, fontSize),
+};
