@@ -1,0 +1,1 @@
+"""Development tooling. The production package does not import it."""

@@ -1,0 +1,1 @@
+"""Daily Guided and Yesterday prompts for the Dayleaf journal."""

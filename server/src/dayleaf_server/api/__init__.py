@@ -1,0 +1,1 @@
+"""HTTP routes, response models and the response cache."""

@@ -1,0 +1,1 @@
+"""Downloading and parsing RSS, Atom and RDF feeds."""

@@ -1,0 +1,1 @@
+"""The Guided prompt bank and its schedule."""

@@ -1,0 +1,1 @@
+"""Selecting news stories and pairing them with questions."""

@@ -1,0 +1,76 @@
+"""Decides which stories a calm journal leaves out. The terms are in exclusions.toml."""
+
+import re
+import tomllib
+from dataclasses import dataclass
+from functools import cache
+from importlib.resources import files
+from urllib.parse import urlsplit
+
+from dayleaf_server.models import Story
+from dayleaf_server.text import TermMatcher, split_terms
+from dayleaf_server.yesterday.language import is_english
+
+MIN_HEADLINE_WORD_COUNT = 4
+MAX_HEADLINE_LENGTH = 140
+
+HEADLINE_PATTERNS = {
+    # Control characters, mis-decoded text, and markup that was escaped twice.
+    "unreadable": re.compile(r"[\x00-\x1f\x7f-\x9f\ufffd]|â€|Ã[\xa0-\xbf]|&#?\w+;|</?[a-z].*>"),
+    "advertising": re.compile(r"[$£€]\s?\d|\d% off|^(the )?(\d+ )?(best|top)\b|^ad\b", re.I),
+    "live blog": re.compile(r"^live\b|[-–—:|(]\s*live\b|\blive\s*(:|[!)]?$)", re.I),
+    # "Ada Example, who mapped the seabed, 1931-2026"
+    "death": re.compile(r"\b19\d\d\s?[-–]\s?20\d\d\)?$|^remembering\b", re.I),
+}
+
+
+@dataclass(frozen=True)
+class ExclusionTerms:
+    harmless_phrases: TermMatcher
+    url_sections: TermMatcher
+    anywhere: dict[str, TermMatcher]
+    headline: dict[str, TermMatcher]
+
+
+@cache
+def load_exclusion_terms() -> ExclusionTerms:
+    path = files("dayleaf_server") / "data" / "yesterday" / "exclusions.toml"
+    data = tomllib.loads(path.read_text(encoding="utf-8"))
+
+    def compile_table(table: dict[str, str]) -> dict[str, TermMatcher]:
+        return {reason: TermMatcher(split_terms(terms)) for reason, terms in table.items()}
+
+    return ExclusionTerms(
+        harmless_phrases=TermMatcher(split_terms(data["harmless_phrases"])),
+        url_sections=TermMatcher(split_terms(data["url_sections"])),
+        anywhere=compile_table(data["anywhere"]),
+        headline=compile_table(data["headline"]),
+    )
+
+
+def find_exclusion_reason(story: Story) -> str | None:
+    """Return why `story` must not be shown, or None if nothing excludes it."""
+    if len(story.headline.split()) < MIN_HEADLINE_WORD_COUNT:
+        return "headline too short"
+    if len(story.headline) > MAX_HEADLINE_LENGTH:
+        return "headline too long"
+    if not is_english(story):
+        return "not English"
+    for reason, pattern in HEADLINE_PATTERNS.items():
+        if pattern.search(story.headline):
+            return reason
+    return _find_excluded_term(story)
+
+
+def _find_excluded_term(story: Story) -> str | None:
+    terms = load_exclusion_terms()
+    full_text = " ".join([story.headline, story.description, *story.categories])
+    for text, matchers in ((full_text, terms.anywhere), (story.headline, terms.headline)):
+        remaining_text = terms.harmless_phrases.remove_terms(text)
+        for reason, matcher in matchers.items():
+            if matches := matcher.find_terms(remaining_text):
+                return f"{reason} ({matches[0]})"
+    url_directory = urlsplit(story.url).path.rstrip("/").rpartition("/")[0]
+    if matches := terms.url_sections.find_terms(url_directory):
+        return f"site section ({matches[0]})"
+    return None

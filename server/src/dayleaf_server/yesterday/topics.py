@@ -1,0 +1,80 @@
+"""The question bank, one TOML file per topic, and the matching of stories to topics."""
+
+import tomllib
+from dataclasses import dataclass
+from functools import cache
+from importlib.resources import files
+from importlib.resources.abc import Traversable
+
+from dayleaf_server.models import Story
+from dayleaf_server.text import TermMatcher, split_terms
+
+KEYWORD_SCORE = 4
+AMBIGUOUS_KEYWORD_SCORE = 2
+MAX_CONTEXT_SCORE = 2
+MIN_TOPIC_SCORE = 3
+
+
+@dataclass(frozen=True, eq=False)
+class Topic:
+    name: str
+    keywords: TermMatcher
+    ambiguous_keywords: TermMatcher
+    # Phrases in which a keyword has another meaning, such as "sea change".
+    idioms: TermMatcher
+    questions: list[str]
+    # Questions that suit only the headlines that contain one of their cue terms.
+    cued_questions: dict[str, TermMatcher]
+
+
+@dataclass(frozen=True)
+class TopicMatch:
+    topic: Topic
+    score: int
+
+
+@cache
+def load_topics() -> list[Topic]:
+    directory = files("dayleaf_server") / "data" / "yesterday" / "topics"
+    paths = [path for path in directory.iterdir() if path.name.endswith(".toml")]
+    return [_load_topic(path) for path in sorted(paths, key=lambda path: path.name)]
+
+
+def _load_topic(path: Traversable) -> Topic:
+    data = tomllib.loads(path.read_text(encoding="utf-8"))
+    return Topic(
+        name=path.name.removesuffix(".toml"),
+        keywords=TermMatcher(split_terms(data["keywords"])),
+        ambiguous_keywords=TermMatcher(split_terms(data["ambiguous_keywords"])),
+        idioms=TermMatcher(split_terms(data.get("idioms", ""))),
+        questions=data["questions"],
+        cued_questions={
+            question: TermMatcher(split_terms(cues))
+            for cues, question in data.get("cued_questions", {}).items()
+        },
+    )
+
+
+def match_topic(story: Story) -> TopicMatch | None:
+    """Return the topic that fits `story` best, or None if no topic clearly fits."""
+    matches = [TopicMatch(topic, _score_topic(topic, story)) for topic in load_topics()]
+    best_match = max(matches, key=lambda match: match.score)
+    return best_match if best_match.score >= MIN_TOPIC_SCORE else None
+
+
+def _score_topic(topic: Topic, story: Story) -> int:
+    """Score the headline, which is all that the reader sees, then add supporting context."""
+    headline = topic.idioms.remove_terms(story.headline)
+    keywords = set(topic.keywords.find_terms(headline))
+    ambiguous_keywords = set(
+        topic.ambiguous_keywords.find_terms(topic.keywords.remove_terms(headline))
+    )
+    if not keywords and not ambiguous_keywords:
+        return 0
+    context = topic.idioms.remove_terms(" ".join([story.description, *story.categories]))
+    context_keywords = set(topic.keywords.find_terms(context)) - keywords
+    return (
+        KEYWORD_SCORE * len(keywords)
+        + AMBIGUOUS_KEYWORD_SCORE * len(ambiguous_keywords)
+        + min(len(context_keywords), MAX_CONTEXT_SCORE)
+    )
