@@ -61,7 +61,15 @@ module.exports = {
   extends: '@react-native',
   env: {es2022: true},
   globals: {performance: false, TextEncoder: false, btoa: false, atob: false},
-  ignorePatterns: ['/android', '/ios', '/server', '/build', '*.d.ts'],
+  ignorePatterns: [
+    '!.ci',
+    '!.eslintrc.js',
+    '/android',
+    '/ios',
+    '/server',
+    '/build',
+    '*.d.ts',
+  ],
   reportUnusedDisableDirectives: true,
   rules: {
     'no-bitwise': 'off',

@@ -21,6 +21,8 @@ export default function MenuView({
   onCloseMenu,
   style,
   testID,
+  accessibilityRole,
+  accessibilityLabel,
   children,
 }) {
   const viewRef = useRef(null);
@@ -55,7 +57,13 @@ export default function MenuView({
   }));
 
   return (
-    <View ref={viewRef} style={style} testID={testID}>
+    <View
+      ref={viewRef}
+      role={accessibilityRole}
+      aria-label={accessibilityLabel}
+      aria-haspopup={accessibilityRole && 'menu'}
+      style={style}
+      testID={testID}>
       {children}
       {anchor && (
         <MenuPopover
