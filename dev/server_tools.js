@@ -9,7 +9,7 @@ function getServerToolPath(name) {
   if (!fs.existsSync(toolPath)) {
     throw new Error(
       "The prompt server's packages are not installed. Run:\n" +
-        '  python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements-dev.txt',
+        '  (cd server && python3 -m venv .venv && .venv/bin/pip install -r requirements-dev.txt)',
     );
   }
   return toolPath;
