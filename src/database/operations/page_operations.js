@@ -63,12 +63,12 @@ export async function addPage(session, {entry, page, index = Infinity}) {
  *
  * `page.revision` is the revision that the edit started from. If another device
  * has replaced it meanwhile, that device's content is kept as an earlier
- * version. If the page or `entry` is not stored, it is inserted.
+ * version. If the page or `entry` is not stored, it is inserted at `index`.
  */
-export async function savePage(session, {entry, page}) {
+export async function savePage(session, {entry, page, index}) {
   const storedPage = await getPage(session, page.id);
   if (!storedPage) {
-    return addPage(session, {entry, page: {...page, recognisedText: null}});
+    return addPage(session, {entry, page: {...page, recognisedText: null}, index});
   }
   await ensureEntry(session, entry);
   if (storedPage.revision !== page.revision) {

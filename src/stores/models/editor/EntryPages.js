@@ -1,0 +1,155 @@
+import {flow, getEnv, types} from 'mobx-state-tree';
+import {getEntry} from '../../../database/repositories/entry_repository';
+import {
+  getPage,
+  listPageHeaders,
+} from '../../../database/repositories/page_repository';
+import {OpenPage} from './OpenPage';
+
+/**
+ * The order of an open entry's pages, and which of them are in memory: the open
+ * page, its neighbours and any page with unsaved work. The flows must run in the
+ * entry's task queue.
+ */
+export const EntryPages = types
+  .model('EntryPages')
+  .volatile(() => ({
+    pageIds: [],
+    /** The open page's index in `pageIds`. */
+    pageIndex: 0,
+    page: null,
+    previousPage: null,
+    nextPage: null,
+    /** Also holds unloaded pages, if the undo history may refer to them. */
+    pagesById: new Map(),
+  }))
+  .views(self => ({
+    get pageCount() {
+      return self.pageIds.length;
+    },
+
+    getLoadedPage(pageId) {
+      const page = self.pagesById.get(pageId);
+      return page?.isLoaded ? page : null;
+    },
+  }))
+  .actions(self => {
+    const {database, settings} = getEnv(self);
+
+    function discardPage(pageId) {
+      if (self.pagesById.delete(pageId)) {
+        self.history.forgetPage(pageId);
+      }
+    }
+
+    /** Discards the pages that differ from `headers`, unless they hold unsaved work. */
+    function reconcilePages(headers) {
+      const revisions = new Map(headers.map(row => [row.id, row.revision]));
+      const pageIds = headers.map(header => header.id);
+      for (const page of [...self.pagesById.values()]) {
+        if (!page.isUnsaved && revisions.get(page.id) !== page.revision) {
+          discardPage(page.id);
+        } else if (!revisions.has(page.id)) {
+          pageIds.splice(self.pageIds.indexOf(page.id), 0, page.id);
+        }
+      }
+      self.pageIds = pageIds;
+    }
+
+    return {
+      /** Puts a stored or new page in memory, unless it would replace unsaved work. */
+      adoptRow(row) {
+        const knownPage = self.pagesById.get(row.id);
+        if (knownPage?.isUnsaved) {
+          return;
+        }
+        if (knownPage?.revision !== row.revision) {
+          discardPage(row.id);
+          self.pagesById.set(row.id, OpenPage.create({id: row.id}, {settings}));
+        }
+        if (!self.getLoadedPage(row.id)) {
+          self.pagesById.get(row.id).load(row);
+        }
+      },
+
+      /** Opens the page at `pageIndex`, which must be loaded. */
+      showPage(pageIndex) {
+        self.pageIndex = pageIndex;
+        [self.previousPage, self.page, self.nextPage] = [-1, 0, 1].map(offset =>
+          self.getLoadedPage(self.pageIds[pageIndex + offset]),
+        );
+      },
+
+      showDraftPage(row) {
+        self.adoptRow(row);
+        self.pageIds = [row.id];
+        self.showPage(0);
+      },
+
+      loadPage: flow(function* (pageId) {
+        if (pageId && !self.getLoadedPage(pageId)) {
+          const row = yield database.read(session => getPage(session, pageId));
+          if (row) {
+            self.adoptRow(row);
+          }
+        }
+        return self.getLoadedPage(pageId);
+      }),
+
+      /** Loads and opens a page. Returns it, or null if it no longer exists. */
+      openPage: flow(function* (pageId) {
+        const page = yield self.loadPage(pageId);
+        if (page && page !== self.page) {
+          self.showPage(self.pageIds.indexOf(pageId));
+        }
+        return page;
+      }),
+
+      loadNeighbours: flow(function* () {
+        yield self.loadPage(self.pageIds[self.pageIndex + 1]);
+        yield self.loadPage(self.pageIds[self.pageIndex - 1]);
+        self.showPage(self.pageIndex);
+        self.unloadDistantPages();
+      }),
+
+      unloadDistantPages() {
+        const nearbyPages = [self.previousPage, self.page, self.nextPage];
+        for (const page of [...self.pagesById.values()]) {
+          if (nearbyPages.includes(page) || page.isUnsaved) {
+            continue;
+          }
+          if (page.wasEdited) {
+            page.unload();
+          } else {
+            self.pagesById.delete(page.id);
+          }
+        }
+      },
+
+      /**
+       * Reads the entry and its page order again, and opens `pageId` or, if that
+       * is gone, the page now at the same index. Returns the stored entry. If
+       * there is none, or it has no page, the pages in memory stay as they are.
+       */
+      reloadPages: flow(function* (entryId, pageId = self.page?.id) {
+        const {entry, headers, row} = yield database.read(async session => {
+          const rows = await listPageHeaders(session, entryId);
+          const header =
+            rows.find(({id}) => id === pageId) ??
+            rows[Math.min(self.pageIndex, rows.length - 1)];
+          return {
+            entry: await getEntry(session, entryId),
+            headers: rows,
+            row: header && (await getPage(session, header.id)),
+          };
+        });
+        if (entry && row) {
+          reconcilePages(headers);
+          self.adoptRow(row);
+          const openId = self.getLoadedPage(pageId) ? pageId : row.id;
+          self.showPage(self.pageIds.indexOf(openId));
+        }
+        return entry;
+      }),
+    };
+  });
