@@ -1,5 +1,5 @@
 /** `npm run dev`: runs Metro, the browser preview and the prompt server. */
-const {concurrently} = require('concurrently');
+const {LogError, LogOutput, Logger, createConcurrently} = require('concurrently');
 const {HOST, getPorts} = require('./ports');
 const {SERVER_DIRECTORY, getServerToolPath} = require('./server_tools');
 
@@ -41,14 +41,31 @@ for (const {name, url} of commands) {
 }
 console.log('Press Ctrl-C to stop.\n');
 
-const group = concurrently(commands, {prefixColors: 'auto', padPrefix: true});
+const logger = new Logger({});
+const group = createConcurrently(commands, {
+  logger,
+  outputStream: process.stdout,
+  prefixColors: 'auto',
+  controllers: [new LogError({logger}), new LogOutput({logger})],
+});
+
+// Ctrl-C reaches the commands directly too, and uvicorn takes a second SIGINT
+// as an order to abort, so every signal is forwarded as SIGTERM.
+let isStopping = false;
+for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {
+  process.on(signal, () => {
+    isStopping = true;
+    group.commands.forEach(command => command.kill('SIGTERM'));
+  });
+}
+
 group.commands
   .find(({name}) => name === 'api')
-  ?.close.subscribe(({exitCode}) => {
-    if (exitCode === 1) {
+  ?.close.subscribe(() => {
+    if (!isStopping) {
       console.warn(WITHOUT_SERVER_NOTICE);
     }
   });
 group.result.catch(() => {
-  process.exitCode = 1;
+  process.exitCode = isStopping ? 0 : 1;
 });
