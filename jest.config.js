@@ -8,6 +8,7 @@ const UNCOMPILED_PACKAGES = [
   'mobx[^/]*',
   'react-error-boundary',
   'standard-navigation',
+  'uuid',
 ];
 
 module.exports = {
