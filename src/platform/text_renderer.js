@@ -14,6 +14,7 @@ export const textRenderer = {
     return {png: toByteArray(base64), width, height, baseline};
   },
 
-  measureWidths: ({texts, fontSize}) =>
-    NativeModules.DayleafTextRenderer.measureWidths(texts, fontSize),
+  /** Wraps each paragraph as a text input does. Lines keep trailing spaces. */
+  breakLines: ({texts, fontSize, width}) =>
+    NativeModules.DayleafTextRenderer.breakLines(texts, fontSize, width),
 };
