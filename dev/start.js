@@ -1,5 +1,10 @@
 /** `npm run dev`: runs Metro, the browser preview and the prompt server. */
-const {LogError, LogOutput, Logger, createConcurrently} = require('concurrently');
+const {
+  LogError,
+  LogOutput,
+  Logger,
+  createConcurrently,
+} = require('concurrently');
 const {HOST, getPorts} = require('./ports');
 const {SERVER_DIRECTORY, getServerToolPath} = require('./server_tools');
 
