@@ -1,0 +1,63 @@
+import {memo, useCallback, useSyncExternalStore} from 'react';
+
+import {getCellKey} from '../../ink/grid';
+import {TILE_SIZE} from '../../ink/page_ink';
+import {getInkShapes} from '../../ink/shapes';
+import {InkShapes, InkSvg} from './ink_svg';
+
+const InkChunk = memo(function InkChunk({chunk, pageColour}) {
+  return <InkShapes shapes={getInkShapes(chunk.strokes, pageColour)} />;
+});
+
+/** One square of the page: a whole tile or, when zoomed in, a part of one. */
+const InkSquare = memo(function InkSquare({
+  ink,
+  left,
+  top,
+  size,
+  scale,
+  pageColour,
+}) {
+  const tileKey = getCellKey(
+    Math.floor(left / TILE_SIZE),
+    Math.floor(top / TILE_SIZE),
+  );
+  const subscribe = useCallback(
+    listener => ink.subscribeToTile(tileKey, listener),
+    [ink, tileKey],
+  );
+  const chunks = useSyncExternalStore(subscribe, () => ink.getTile(tileKey));
+  if (chunks.length === 0) {
+    return null;
+  }
+  const bounds = {left, top, right: left + size, bottom: top + size};
+  return (
+    <InkSvg bounds={bounds} scale={scale}>
+      {chunks.map(chunk => (
+        <InkChunk key={chunk.key} chunk={chunk} pageColour={pageColour} />
+      ))}
+    </InkSvg>
+  );
+});
+
+/** The committed strokes in `region`. A change redraws only its own squares. */
+export const InkLayer = memo(function InkLayer({ink, region, pageColour}) {
+  const {step, rasterScale} = region;
+  const squares = [];
+  for (let top = region.top; top < region.bottom; top += step) {
+    for (let left = region.left; left < region.right; left += step) {
+      squares.push(
+        <InkSquare
+          key={`${left},${top}`}
+          ink={ink}
+          left={left}
+          top={top}
+          size={step}
+          scale={rasterScale}
+          pageColour={pageColour}
+        />,
+      );
+    }
+  }
+  return squares;
+});

@@ -1,0 +1,45 @@
+import {StyleSheet, View} from 'react-native';
+
+import {DIMMED_OPACITY} from '../../ink/colours';
+import {InkLayer} from './ink_layer';
+import {LiveInkLayer} from './live_ink_layer';
+
+/**
+ * A page's committed and live ink. It is laid out at the region's raster scale
+ * and scaled back to page points, so under the camera's zoom its bitmaps map to
+ * the screen pixel for pixel.
+ */
+export function PageInkLayers({
+  ink,
+  input,
+  pageLayout,
+  region,
+  pageColour,
+  isDimmed,
+}) {
+  const scale = region.rasterScale;
+  const style = {
+    width: pageLayout.width * scale,
+    height: pageLayout.height * scale,
+    opacity: isDimmed ? DIMMED_OPACITY : 1,
+    transform: [{scale: 1 / scale}],
+  };
+  const liveProps = {input, scale, pageColour};
+  return (
+    <View testID="page-ink" aria-hidden style={[styles.layers, style]}>
+      <LiveInkLayer {...liveProps} isBelowInk />
+      <InkLayer ink={ink} region={region} pageColour={pageColour} />
+      <LiveInkLayer {...liveProps} isBelowInk={false} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layers: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    transformOrigin: 'left top',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,142 @@
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {PixelRatio} from 'react-native';
+import {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+
+import {clampCamera, getRenderRegion, isZoomed, zoomCamera} from './viewport';
+
+const TRANSITION = {duration: 220};
+const DOUBLE_TAP_ZOOM = 2.5;
+
+export function readCamera(camera) {
+  'worklet';
+  return {x: camera.x.get(), y: camera.y.get(), scale: camera.scale.get()};
+}
+
+/** Moves the camera at once, which also stops its animations. */
+export function setCamera(camera, {x, y, scale}) {
+  'worklet';
+  camera.x.set(x);
+  camera.y.set(y);
+  camera.scale.set(scale);
+}
+
+/** Stops the camera where it is, and returns its position. */
+export function stopCamera(camera) {
+  'worklet';
+  const position = readCamera(camera);
+  setCamera(camera, position);
+  return position;
+}
+
+/** Animates between the fitted page and a zoom about the view point `focus`. */
+export function toggleZoom(camera, viewport, focus) {
+  'worklet';
+  const current = readCamera(camera);
+  const zoom = isZoomed(viewport, current.scale) ? 1 : DOUBLE_TAP_ZOOM;
+  const target = zoomCamera(viewport, current, viewport.fitScale * zoom, focus);
+  const {scale, rasterScale} = camera;
+  rasterScale.set(Math.min(current.scale, target.scale));
+  camera.x.set(withTiming(target.x, TRANSITION));
+  camera.y.set(withTiming(target.y, TRANSITION));
+  scale.set(
+    withTiming(target.scale, TRANSITION, isFinished => {
+      'worklet';
+      rasterScale.set(isFinished ? target.scale : scale.get());
+    }),
+  );
+}
+
+/** Scrolls as little as puts page rows `top` to `bottom` between the insets. */
+export function revealRows(camera, viewport, top, bottom) {
+  const {x, y, scale} = readCamera(camera);
+  const highestY = viewport.height - viewport.bottomInset - bottom * scale;
+  const lowestY = viewport.topInset - top * scale;
+  const target = clampCamera(viewport, {
+    x,
+    y: Math.min(highestY, Math.max(lowestY, y)),
+    scale,
+  });
+  if (target.y !== y) {
+    camera.y.set(withTiming(target.y, TRANSITION));
+  }
+}
+
+/**
+ * Holds one page's scroll and zoom in shared values. Returns them as `camera`,
+ * the page's animated style, and the `region` of the page to draw. Ink is drawn
+ * at `camera.rasterScale`, which catches up with `camera.scale` after a zoom.
+ */
+export function useCamera(viewport) {
+  const [initial] = useState(() =>
+    clampCamera(viewport, {x: 0, y: Infinity, scale: viewport.fitScale}),
+  );
+  const x = useSharedValue(initial.x);
+  const y = useSharedValue(initial.y);
+  const scale = useSharedValue(initial.scale);
+  const rasterScale = useSharedValue(initial.scale);
+  const camera = useMemo(
+    () => ({x, y, scale, rasterScale}),
+    [x, y, scale, rasterScale],
+  );
+  const [region, setRegion] = useState(() =>
+    getRenderRegion(viewport, initial, initial.scale),
+  );
+
+  const previousViewportRef = useRef(viewport);
+  useEffect(() => {
+    const previous = previousViewportRef.current;
+    previousViewportRef.current = viewport;
+    if (previous === viewport) {
+      return;
+    }
+    // Keeps the same page row at the top inset. A new width resets the zoom.
+    const current = readCamera(camera);
+    const nextScale =
+      previous.fitScale === viewport.fitScale
+        ? current.scale
+        : viewport.fitScale;
+    const topRow = (previous.topInset - current.y) / current.scale;
+    setCamera(
+      camera,
+      clampCamera(viewport, {
+        x: current.x,
+        y: viewport.topInset - topRow * nextScale,
+        scale: nextScale,
+      }),
+    );
+    camera.rasterScale.set(nextScale);
+  }, [camera, viewport]);
+
+  useAnimatedReaction(
+    () =>
+      getRenderRegion(
+        viewport,
+        {x: x.get(), y: y.get(), scale: scale.get()},
+        rasterScale.get(),
+      ),
+    (next, previous) => {
+      if (Object.keys(next).some(key => next[key] !== previous?.[key])) {
+        scheduleOnRN(setRegion, next);
+      }
+    },
+    [viewport],
+  );
+
+  // Whole pixels keep the ink's bitmaps sharp.
+  const pixelRatio = PixelRatio.get();
+  const pageStyle = useAnimatedStyle(() => ({
+    transform: [
+      {translateX: Math.round(x.get() * pixelRatio) / pixelRatio},
+      {translateY: Math.round(y.get() * pixelRatio) / pixelRatio},
+      {scale: scale.get()},
+    ],
+  }));
+
+  return {camera, pageStyle, region};
+}

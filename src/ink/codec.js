@@ -1,0 +1,156 @@
+// The strokesBlob format is specified in docs/ink.md.
+import CRC32 from 'crc-32';
+
+import {CodedError} from '../utils/coded_error';
+import {
+  ByteReader,
+  concatenateBytes,
+  writeSigned,
+  writeStrokeStyle,
+  writeUnsigned,
+} from './binary';
+import {
+  MAXIMUM_COORDINATE,
+  PRESSURE_LEVELS,
+  SAMPLE_STRIDE,
+  UNITS_PER_POINT,
+} from './stroke';
+
+const SIGNATURE = [0x44, 0x4c, 0x53]; // "DLS"
+const VERSION = 1;
+const CHECKSUM_LENGTH = 4;
+const COORDINATE_LIMIT = MAXIMUM_COORDINATE * UNITS_PER_POINT;
+
+/** Stroke → `{bytes, checksum}`, filled on the first encode or on decode. */
+const records = new WeakMap();
+
+function createRecord(bytes) {
+  return {bytes, checksum: CRC32.buf(bytes)};
+}
+
+function encodeRecord(stroke) {
+  const {samples} = stroke;
+  const body = [];
+  writeStrokeStyle(body, stroke);
+  let x = 0;
+  let y = 0;
+  let pressure = 0;
+  let time = 0;
+  for (let index = 0; index < samples.length; index += SAMPLE_STRIDE) {
+    const pressureDelta = samples[index + 2] - pressure;
+    const timeDelta = samples[index + 3] - time;
+    writeSigned(body, samples[index] - x);
+    writeSigned(body, samples[index + 1] - y);
+    writeUnsigned(body, timeDelta * 2 + (pressureDelta === 0 ? 0 : 1));
+    if (pressureDelta !== 0) {
+      writeSigned(body, pressureDelta);
+    }
+    x = samples[index];
+    y = samples[index + 1];
+    pressure += pressureDelta;
+    time += timeDelta;
+  }
+  const prefix = [];
+  writeUnsigned(prefix, body.length);
+  return createRecord(concatenateBytes([prefix, body]));
+}
+
+function decodeRecordBody(body) {
+  const reader = new ByteReader(body);
+  const {tool, colour, width} = reader.readStrokeStyle();
+  const {length} = body;
+  const samples = [];
+  let x = 0;
+  let y = 0;
+  let pressure = 0;
+  let time = 0;
+  do {
+    x += reader.readSigned();
+    y += reader.readSigned();
+    const timeField = reader.readUnsigned();
+    const hasPressure = timeField % 2;
+    time += (timeField - hasPressure) / 2;
+    if (hasPressure === 1) {
+      pressure += reader.readSigned();
+    }
+    if (
+      x * x + y * y > 2 * COORDINATE_LIMIT * COORDINATE_LIMIT ||
+      pressure < 0 ||
+      pressure > PRESSURE_LEVELS
+    ) {
+      throw new CodedError('corrupt', 'sample is out of range');
+    }
+    samples.push(x, y, pressure, time);
+  } while (reader.offset < length);
+  return {tool, colour, width, samples};
+}
+
+function getRecord(stroke) {
+  let record = records.get(stroke);
+  if (record === undefined) {
+    record = encodeRecord(stroke);
+    records.set(stroke, record);
+  }
+  return record;
+}
+
+/** Hashes the records' cached checksums, so a save does not reread their bytes. */
+function computeChecksumBytes(header, strokeRecords) {
+  const checksums = new DataView(
+    new ArrayBuffer(strokeRecords.length * CHECKSUM_LENGTH),
+  );
+  strokeRecords.forEach(({checksum}, index) =>
+    checksums.setInt32(index * CHECKSUM_LENGTH, checksum, true),
+  );
+  const result = new DataView(new ArrayBuffer(CHECKSUM_LENGTH));
+  result.setInt32(
+    0,
+    CRC32.buf(new Uint8Array(checksums.buffer), CRC32.buf(header)),
+    true,
+  );
+  return new Uint8Array(result.buffer);
+}
+
+/** Returns the strokesBlob of `strokes`. Each stroke is encoded only once. */
+export function encodeStrokes(strokes) {
+  const header = [...SIGNATURE, VERSION];
+  writeUnsigned(header, strokes.length);
+  const strokeRecords = strokes.map(getRecord);
+  return concatenateBytes([
+    header,
+    ...strokeRecords.map(({bytes}) => bytes),
+    computeChecksumBytes(header, strokeRecords),
+  ]);
+}
+
+/**
+ * Returns the strokes in `blob`, or none when it is null. Throws an Error with
+ * code 'corrupt' or 'newerVersion'. The strokes keep views of `blob`, so the
+ * caller must not modify it afterwards.
+ */
+export function decodeStrokes(blob) {
+  if (blob === null) {
+    return [];
+  }
+  const reader = new ByteReader(blob);
+  reader.readHeader(SIGNATURE, VERSION);
+  const strokeCount = reader.readUnsigned();
+  const header = blob.subarray(0, reader.offset);
+  const bodies = [];
+  const strokeRecords = [];
+  while (bodies.length < strokeCount) {
+    const start = reader.offset;
+    bodies.push(reader.readBytes(reader.readUnsigned()));
+    strokeRecords.push(createRecord(blob.subarray(start, reader.offset)));
+  }
+  const stored = reader.readBytes(CHECKSUM_LENGTH);
+  const expected = computeChecksumBytes(header, strokeRecords);
+  if (reader.hasMore || expected.some((byte, i) => byte !== stored[i])) {
+    throw new CodedError('corrupt', 'strokesBlob checksum mismatch');
+  }
+  return bodies.map((body, index) => {
+    const stroke = decodeRecordBody(body);
+    records.set(stroke, strokeRecords[index]);
+    return stroke;
+  });
+}

@@ -1,0 +1,132 @@
+import {doBoundsOverlap} from './bounds';
+import {getCentreline} from './centreline';
+import {LiveStroke} from './live_stroke';
+import {isValidPoint} from './stroke';
+
+// A system gesture cancels a contact sooner than this. A later cancellation is
+// an interruption, such as a call, and the writing is kept.
+const INTERRUPTION_THRESHOLD_MS = 500;
+
+/**
+ * Applies one contact at a time, of stylus or finger, to a page's ink. `preview`
+ * is what to draw meanwhile: null, `{eraser: {x, y, radius}}`, or
+ * `{liveStroke, tail, visibleBounds}`.
+ */
+export class InkInput {
+  constructor() {
+    this.contact = null;
+    this.preview = null;
+    this.listeners = new Set();
+  }
+
+  getPreview = () => this.preview;
+
+  subscribe = listener => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  setPreview(preview) {
+    this.preview = preview;
+    this.listeners.forEach(listener => listener());
+  }
+
+  /**
+   * Starts a contact with `tool` (`{tool, colour, width}`) on `ink`. A stroke
+   * wholly outside `pageBounds` is dropped. When the contact has changed `ink`
+   * and ends, it calls `onStroke(stroke)` or `onErase(strokes)`.
+   */
+  begin({ink, tool, pageBounds, visibleBounds, onStroke, onErase}) {
+    this.end();
+    this.contact = {
+      ink,
+      pageBounds,
+      visibleBounds,
+      onStroke,
+      onErase,
+      liveStroke: tool.tool === 'eraser' ? null : new LiveStroke(tool),
+      eraserRadius: tool.width / 2,
+      erasedStrokes: [],
+      firstPoint: null,
+      lastPoint: null,
+    };
+  }
+
+  /** Adds `[{x, y, pressure, t}]` in page points, skipping invalid points. */
+  addPoints(points, predictedPoints = []) {
+    const {contact} = this;
+    const validPoints = points.filter(isValidPoint);
+    if (contact === null || validPoints.length === 0) {
+      return;
+    }
+    const {liveStroke, visibleBounds} = contact;
+    if (liveStroke === null) {
+      this.eraseAlong(validPoints);
+    } else {
+      liveStroke.addPoints(validPoints);
+      const tail = liveStroke.getTail(predictedPoints.filter(isValidPoint));
+      this.setPreview({liveStroke, tail, visibleBounds});
+    }
+    contact.firstPoint ??= validPoints[0];
+    contact.lastPoint = validPoints[validPoints.length - 1];
+  }
+
+  eraseAlong(points) {
+    const {ink, eraserRadius, erasedStrokes, lastPoint} = this.contact;
+    let from = lastPoint ?? points[0];
+    for (const to of points) {
+      const strokes = ink.findStrokesAlong(from, to, eraserRadius);
+      ink.remove(strokes);
+      erasedStrokes.push(...strokes);
+      from = to;
+    }
+    this.setPreview({eraser: {x: from.x, y: from.y, radius: eraserRadius}});
+  }
+
+  /** Returns the stroke in progress so far, or null. */
+  getStrokeInProgress() {
+    return this.contact?.lastPoint && this.contact.liveStroke
+      ? this.contact.liveStroke.toStroke()
+      : null;
+  }
+
+  end() {
+    const stroke = this.getStrokeInProgress();
+    const contact = this.takeContact();
+    if (stroke !== null) {
+      if (doBoundsOverlap(getCentreline(stroke).bounds, contact.pageBounds)) {
+        contact.ink.add(stroke);
+        contact.onStroke(stroke);
+      }
+    } else if (contact?.erasedStrokes.length > 0) {
+      contact.onErase(contact.erasedStrokes);
+    }
+  }
+
+  /** Ends the contact and leaves the ink as it was before. */
+  discard() {
+    const contact = this.takeContact();
+    contact?.ink.restore(contact.erasedStrokes);
+  }
+
+  /** Ends a contact that the system took away. */
+  cancel() {
+    const duration = this.contact?.lastPoint
+      ? this.contact.lastPoint.t - this.contact.firstPoint.t
+      : 0;
+    if (duration >= INTERRUPTION_THRESHOLD_MS) {
+      this.end();
+    } else {
+      this.discard();
+    }
+  }
+
+  takeContact() {
+    const {contact} = this;
+    if (contact !== null) {
+      this.contact = null;
+      this.setPreview(null);
+    }
+    return contact;
+  }
+}
