@@ -1,8 +1,11 @@
 // Packages that publish ES modules or JSX under the `react-native` condition.
 const UNCOMPILED_PACKAGES = [
   'react-native[^/]*',
+  '@dr.pogodin/react-native-fs',
+  '@op-engineering/op-sqlite',
   '@react-native[^/]*',
   '@react-navigation',
+  '@sbaiahmed1/react-native-biometrics',
   '@shopify/flash-list',
   'lucide-react-native',
   'mobx[^/]*',
@@ -20,7 +23,8 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
-    '@shopify/flash-list/jestSetup',
+    '@sbaiahmed1/react-native-biometrics',
+  '@shopify/flash-list/jestSetup',
     '<rootDir>/test/support/jest_setup.js',
   ],
   transform: {'\\.mjs$': 'babel-jest'},

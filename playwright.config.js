@@ -1,7 +1,6 @@
 const {createHash} = require('node:crypto');
-const fs = require('node:fs');
-const path = require('node:path');
 const {defineConfig} = require('@playwright/test');
+const {findChromium} = require('./dev/find_chromium');
 const {HOST, getPorts} = require('./dev/ports');
 const {SERVER_DIRECTORY, getServerToolPath} = require('./dev/server_tools');
 
@@ -10,21 +9,6 @@ function getTestPorts() {
   const hash = createHash('sha256').update(__dirname).digest().readUInt16BE();
   const firstPort = 20000 + 2 * (hash % 5000);
   return getPorts({preview: firstPort, api: firstPort + 1});
-}
-
-function findChromium() {
-  const names = ['chromium', 'chromium-browser', 'google-chrome'];
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    process.env.PATH.split(path.delimiter)
-      .flatMap(directory => names.map(name => path.join(directory, name)))
-      .find(candidatePath => fs.existsSync(candidatePath));
-  if (!executablePath) {
-    throw new Error(
-      'Chromium is not on PATH. Install it or set CHROMIUM_PATH.',
-    );
-  }
-  return executablePath;
 }
 
 const ports = getTestPorts();
