@@ -1,7 +1,8 @@
 import createJournal from './001_create_journal';
+import createSync from './002_create_sync';
 
 /**
  * Each migration is a list of statements. A database's `user_version` is the
  * number of migrations applied to it. A released migration is never edited.
  */
-export const MIGRATIONS = [createJournal];
+export const MIGRATIONS = [createJournal, createSync];
