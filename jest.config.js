@@ -23,8 +23,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
-    '@sbaiahmed1/react-native-biometrics',
-  '@shopify/flash-list/jestSetup',
+    '@shopify/flash-list/jestSetup',
     '<rootDir>/test/support/jest_setup.js',
   ],
   transform: {'\\.mjs$': 'babel-jest'},
