@@ -1,0 +1,132 @@
+import GoogleDriveApi from '../../api/GoogleDriveApi';
+import {CodedError} from '../../utils/coded_error';
+import {waitForAll} from '../../utils/wait_for_all';
+import {driveAuthorization} from '../drive_authorization';
+
+const REJECTED_PAGE_TOKEN_STATUSES = [400, 404, 410];
+
+function ignoreNotFound(error) {
+  if (error.code !== 'notFound') {
+    throw error;
+  }
+  return null;
+}
+
+/**
+ * The SyncStore (docs/sync.md) on Google Drive's app data directory. An object's
+ * key is its file id, because names are not unique.
+ */
+export function createDriveSyncStore({baseUrl} = {}) {
+  let connection = null;
+
+  /** Play services caches the token; its account is requested once for each. */
+  async function connect({interactive = false} = {}) {
+    const accessToken = await driveAuthorization.getAccessToken({interactive});
+    if (accessToken === null) {
+      throw new CodedError('signedOut', 'Drive access is not authorised');
+    }
+    if (accessToken !== connection?.api.accessToken) {
+      const api = new GoogleDriveApi({accessToken, baseUrl});
+      connection = {api, accountId: await callApi(api, 'getAccountId')};
+    }
+    return connection.accountId;
+  }
+
+  async function callApi(api, method, ...parameters) {
+    try {
+      return await api[method](...parameters);
+    } catch (error) {
+      if (error.code !== 'unauthorized') {
+        throw error;
+      }
+      // The next token may be another account's, so the caller has to reconnect.
+      await driveAuthorization.clearAccessToken(api.accessToken);
+      throw new CodedError('tokenExpired', error.message, {cause: error});
+    }
+  }
+
+  const callDrive = (...call) => callApi(connection.api, ...call);
+
+  function describeFile({id, size}) {
+    return {
+      key: id,
+      async read() {
+        const bytes = await callDrive('downloadFile', id).catch(ignoreNotFound);
+        if (bytes && bytes.length < Number(size)) {
+          throw new CodedError(
+            'network',
+            `Received ${bytes.length} of ${size} bytes of file ${id}`,
+          );
+        }
+        return bytes;
+      },
+    };
+  }
+
+  async function listPage(method, pageToken) {
+    try {
+      return await callDrive(method, pageToken);
+    } catch (error) {
+      throw pageToken && REJECTED_PAGE_TOKEN_STATUSES.includes(error.status)
+        ? new CodedError('cursorExpired', error.message, {cause: error})
+        : error;
+    }
+  }
+
+  async function listFilePage({changeToken, fileToken}) {
+    const {files, nextPageToken} = await listPage('listFiles', fileToken);
+    return {
+      objects: files.map(describeFile),
+      deletedKeys: [],
+      cursor: JSON.stringify({changeToken, fileToken: nextPageToken}),
+      hasMore: true,
+    };
+  }
+
+  async function listChangePage({changeToken}) {
+    const page = await listPage('listChanges', changeToken);
+    const changes = [
+      ...new Map(page.changes.map(change => [change.fileId, change])).values(),
+    ];
+    return {
+      objects: changes
+        .filter(change => change.file && !change.removed)
+        .map(change => describeFile(change.file)),
+      deletedKeys: changes
+        .filter(change => change.removed)
+        .map(change => change.fileId),
+      cursor: JSON.stringify({
+        changeToken: page.nextPageToken ?? page.newStartPageToken,
+      }),
+      hasMore: Boolean(page.nextPageToken),
+    };
+  }
+
+  return {
+    provider: 'googleDrive',
+    connect,
+
+    // The change token is taken before the files are listed, so that nothing
+    // written during the listing is missed.
+    async listChanges(cursor) {
+      if (cursor === null) {
+        return listFilePage({
+          changeToken: await callDrive('getStartPageToken'),
+        });
+      }
+      const tokens = JSON.parse(cursor);
+      return tokens.fileToken ? listFilePage(tokens) : listChangePage(tokens);
+    },
+
+    saveObjects: objects =>
+      waitForAll(
+        objects.map(({name, bytes}) => callDrive('createFile', name, bytes)),
+      ),
+
+    async deleteObjects(keys) {
+      await waitForAll(
+        keys.map(key => callDrive('deleteFile', key).catch(ignoreNotFound)),
+      );
+    },
+  };
+}

@@ -1,0 +1,5 @@
+/** `Promise.all`, except that it rejects only once every promise has settled. */
+export async function waitForAll(promises) {
+  await Promise.allSettled(promises);
+  return Promise.all(promises);
+}
