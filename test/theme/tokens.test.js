@@ -1,0 +1,32 @@
+import {colord, extend} from 'colord';
+import a11yPlugin from 'colord/plugins/a11y';
+import {DARK_COLOURS, LIGHT_COLOURS} from '../../src/theme/tokens';
+
+extend([a11yPlugin]);
+
+const BACKGROUNDS = [
+  'background',
+  'surface',
+  'surfaceInset',
+  'accentBackground',
+];
+const PAIRS = [
+  ...['text', 'textSecondary', 'accent', 'danger'].flatMap(tone =>
+    BACKGROUNDS.map(background => [tone, background]),
+  ),
+  ['text', 'dangerBackground'],
+  ['accent', 'dangerBackground'],
+  ['onAccent', 'accent'],
+  ['onDanger', 'danger'],
+];
+
+describe.each([
+  ['light', LIGHT_COLOURS],
+  ['dark', DARK_COLOURS],
+])('the %s theme', (_, colours) => {
+  test.each(PAIRS)('%s on %s has AA contrast', (tone, background) => {
+    expect(
+      colord(colours[tone]).contrast(colours[background]),
+    ).toBeGreaterThanOrEqual(4.5);
+  });
+});
