@@ -7,7 +7,7 @@ const LAUNCH_TIMEOUT_MS = 10000;
 
 /**
  * Renders the whole app, with the options of `createTestServices`, and waits
- * until its first screen offers a button. Returns `{services, registry}`.
+ * until its first screen offers a control. Returns `{services, registry}`.
  */
 export async function renderApp({
   registry = createRegistry(),
@@ -15,6 +15,6 @@ export async function renderApp({
 } = {}) {
   const services = createTestServices({registry, ...options});
   await renderAsync(<App services={services} />);
-  await screen.findAllByRole('button', {}, {timeout: LAUNCH_TIMEOUT_MS});
+  await screen.findAllByRole(/button|tab/, {}, {timeout: LAUNCH_TIMEOUT_MS});
   return {services, registry};
 }
