@@ -12,6 +12,7 @@ export const RULING_COLOURS = [
   {name: 'Sky', colour: '#B9CBE2'},
   {name: 'Rose', colour: '#E4BDB5'},
   {name: 'Grey', colour: '#C8C8C8'},
+  {name: 'Moss', colour: '#BFD0B4'},
 ];
 
 export const INK_COLOURS = [

@@ -38,11 +38,13 @@ export function Row({
   );
 }
 
-/** A row whose wide control moves below the label when both do not fit. */
-export function ControlRow({label, children}) {
+/** A row whose wide control moves below the label with `isStacked`, or when both do not fit. */
+export function ControlRow({label, isStacked, children}) {
   return (
     <View style={styles.controlRow}>
-      <Text style={styles.controlLabel}>{label}</Text>
+      <Text style={[styles.controlLabel, isStacked && styles.stackedLabel]}>
+        {label}
+      </Text>
       {children}
     </View>
   );
@@ -67,4 +69,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
   },
   controlLabel: {paddingVertical: 6},
+  stackedLabel: {width: '100%', paddingBottom: 0},
 });

@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react';
 import {useStores} from '../../stores/stores_context';
 import {INK_COLOURS, PAGE_COLOURS, RULING_COLOURS} from '../../theme/palettes';
+import {useIsCompact} from '../../theme/theme';
 import {MAX_LINE_SPACING, MIN_LINE_SPACING} from '../../utils/settings_schema';
 import {ColourChoices} from '../colour/colour_choices';
 import {ControlRow} from '../controls/row';
@@ -21,8 +22,9 @@ const PAGE_SPACING_NOTE =
   'Line spacing changes this page only. Colours and ruling change every page.';
 
 function ColourRow({label, ...props}) {
+  const isCompact = useIsCompact();
   return (
-    <ControlRow label={label}>
+    <ControlRow label={label} isStacked={isCompact}>
       <ColourChoices label={label} {...props} />
     </ControlRow>
   );
@@ -59,7 +61,7 @@ export const PaperSettings = observer(function PaperSettingsView({
       <ColourRow
         label="Ink colour"
         presets={INK_COLOURS}
-        maxPresetCount={4}
+        maxPresetCount={5}
         colour={paper.inkColour}
         onChange={settings.setInkColour}
       />

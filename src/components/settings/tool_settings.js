@@ -48,6 +48,7 @@ export const ToolSettings = observer(function ToolSettingsView({tool, title}) {
           <ColourChoices
             label={`${TOOL_NAMES[tool]} colour`}
             presets={TOOL_PRESETS[tool]}
+            maxPresetCount={6}
             extraColours={settings.customColours}
             colour={toolStyle.colour}
             onChange={colour => settings.setToolColour(tool, colour)}
