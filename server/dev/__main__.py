@@ -23,6 +23,7 @@ from dev.sample_feeds import ingest_sample_feeds
 
 LOOPBACK_ORIGIN = r"https?://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
 INGESTION_INTERVAL_SECONDS = 600
+STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 
 
 def run_development_server(
@@ -31,20 +32,22 @@ def run_development_server(
     """Prepare the database, ingest the fictional feeds and serve the API."""
     logging.basicConfig(format="%(levelname)s: %(message)s")
     # Exit through the context managers, so that a temporary database is dropped.
-    for signal_number in (signal.SIGINT, signal.SIGTERM):
-        signal.signal(signal_number, lambda *_: sys.exit(0))
+    for signal_number in STOP_SIGNALS:
+        signal.signal(signal_number, exit_on_signal)
     database_url = get_database_url()
     open_engine = open_temporary_database if temporary_database else open_database
     try:
         with open_engine(database_url) as engine:
-            try:
-                serve_sample_prompts(engine, host, port)
-            finally:
-                # A process manager may signal again while the database is being dropped.
-                for signal_number in (signal.SIGINT, signal.SIGTERM):
-                    signal.signal(signal_number, signal.SIG_IGN)
+            serve_sample_prompts(engine, host, port)
     except (psycopg.Error, OperationalError) as error:
         sys.exit(f"Cannot use PostgreSQL at {database_url}: {error}\n\n{SETUP_INSTRUCTIONS}")
+
+
+def exit_on_signal(*_: object) -> None:
+    # A process manager may signal again while the database is being dropped.
+    for signal_number in STOP_SIGNALS:
+        signal.signal(signal_number, signal.SIG_IGN)
+    sys.exit(0)
 
 
 def serve_sample_prompts(engine: Engine, host: str, port: int) -> None:

@@ -24,6 +24,11 @@ def split_words(text: str) -> list[str]:
     return re.findall(r"[^\W_]+", re.sub("[\u0300-\u036f]", "", decomposed))
 
 
+@lru_cache(maxsize=256)
+def _normalize_words(text: str) -> str:
+    return " ".join(split_words(text))
+
+
 @lru_cache(maxsize=4096)
 def extract_stems(text: str) -> frozenset[str]:
     """Return the stems of the words of `text` that are not stop words."""
@@ -56,11 +61,16 @@ class TermMatcher:
 
     def find_terms(self, text: str) -> list[str]:
         """Return the matches in `text`, normalised, in order of appearance."""
-        return self._pattern.findall(" ".join(split_words(text)))
+        return self._pattern.findall(_normalize_words(text))
+
+    def find_first_index(self, text: str) -> int:
+        """Return the offset of the first match in the normalised `text`, or its length."""
+        match = self._pattern.search(_normalize_words(text))
+        return match.start() if match else len(text)
 
     def remove_terms(self, text: str) -> str:
         """Return the normalised words of `text` without the matches."""
-        return self._pattern.sub("", " ".join(split_words(text)))
+        return self._pattern.sub("", _normalize_words(text))
 
 
 def split_terms(term_list: str) -> list[str]:

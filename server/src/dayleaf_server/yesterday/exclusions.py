@@ -19,6 +19,7 @@ HEADLINE_PATTERNS = {
     "unreadable": re.compile(r"[\x00-\x1f\x7f-\x9f\ufffd]|â€|Ã[\xa0-\xbf]|&#?\w+;|</?[a-z].*>"),
     "advertising": re.compile(r"[$£€]\s?\d|\d% off|^(the )?(\d+ )?(best|top)\b|^ad\b", re.I),
     "live blog": re.compile(r"^live\b|[-–—:|(]\s*live\b|\blive\s*(:|[!)]?$)", re.I),
+    "sports result": re.compile(r"\b\d{1,3}[-–]\d{1,3}\b(?![-–])"),
     # "Ada Example, who mapped the seabed, 1931-2026"
     "death": re.compile(r"\b19\d\d\s?[-–]\s?20\d\d\)?$|^remembering\b", re.I),
 }
@@ -27,6 +28,7 @@ HEADLINE_PATTERNS = {
 @dataclass(frozen=True)
 class ExclusionTerms:
     harmless_phrases: TermMatcher
+    calm_terms: TermMatcher
     url_sections: TermMatcher
     anywhere: dict[str, TermMatcher]
     headline: dict[str, TermMatcher]
@@ -42,6 +44,7 @@ def load_exclusion_terms() -> ExclusionTerms:
 
     return ExclusionTerms(
         harmless_phrases=TermMatcher(split_terms(data["harmless_phrases"])),
+        calm_terms=TermMatcher(split_terms(data["calm_terms"])),
         url_sections=TermMatcher(split_terms(data["url_sections"])),
         anywhere=compile_table(data["anywhere"]),
         headline=compile_table(data["headline"]),
@@ -60,6 +63,11 @@ def find_exclusion_reason(story: Story) -> str | None:
         if pattern.search(story.headline):
             return reason
     return _find_excluded_term(story)
+
+
+def has_calm_term(story: Story) -> bool:
+    text = f"{story.headline} {story.description}"
+    return bool(load_exclusion_terms().calm_terms.find_terms(text))
 
 
 def _find_excluded_term(story: Story) -> str | None:

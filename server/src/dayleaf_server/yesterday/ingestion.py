@@ -16,6 +16,7 @@ from dayleaf_server.feeds.download import read_feeds
 from dayleaf_server.feeds.parser import FeedItem
 from dayleaf_server.models import Source, Story
 from dayleaf_server.publication import acquire_publication_lock
+from dayleaf_server.yesterday.language import infer_feed_language
 from dayleaf_server.yesterday.schedule import publish_yesterday_prompts
 from dayleaf_server.yesterday.selection import qualify_story
 
@@ -46,7 +47,7 @@ def ingest_feeds(
     return len(results)
 
 
-def build_story(feed: Feed, item: FeedItem) -> Story:
+def build_story(feed: Feed, item: FeedItem, feed_language: str | None) -> Story:
     return Story(
         url=_remove_tracking_parameters(item.url),
         story_date=item.published_at.date(),
@@ -54,7 +55,7 @@ def build_story(feed: Feed, item: FeedItem) -> Story:
         headline=HEADLINE_SUFFIX.sub("", item.title),
         description=item.description[:MAX_DESCRIPTION_LENGTH],
         categories=item.categories,
-        language=item.language,
+        language=item.language or feed_language,
         author=item.author,
         publisher=feed.publisher,
         licence=feed.licence,
@@ -63,11 +64,12 @@ def build_story(feed: Feed, item: FeedItem) -> Story:
 
 
 def _filter_items(feed: Feed, items: list[FeedItem]) -> list[Story]:
+    feed_language = infer_feed_language(items)
     stories = [
         story
         for item in items
         if FIRST_DATE - ONE_DAY <= item.published_at.date() <= get_latest_date()
-        and qualify_story(story := build_story(feed, item))
+        and qualify_story(story := build_story(feed, item, feed_language))
     ]
     logger.info("Read feed %s: %d of %d items qualify", feed.url, len(stories), len(items))
     return stories

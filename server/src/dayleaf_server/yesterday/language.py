@@ -2,6 +2,7 @@
 
 import re
 
+from dayleaf_server.feeds.parser import FeedItem
 from dayleaf_server.models import Story
 from dayleaf_server.text import STOP_WORDS, split_words
 
@@ -17,7 +18,7 @@ FOREIGN_WORDS = frozenset(_FOREIGN_WORDS.split())
 # These are also frequent in other languages, so they are no evidence of English.
 ENGLISH_WORDS = STOP_WORDS - {"a", "an", "as", "do", "i", "in", "me", "s", "so", "t", "was"}
 
-MIN_PROSE_WORD_COUNT = 12
+MIN_PROSE_WORD_COUNT = 24
 MIN_ENGLISH_WORD_SHARE = 0.1
 
 
@@ -31,11 +32,20 @@ def is_english(story: Story) -> bool:
     if _count_words(headline_words, FOREIGN_WORDS) > _count_words(headline_words, ENGLISH_WORDS):
         return False
     words = headline_words + split_words(story.description)
-    english_word_count = _count_words(words, ENGLISH_WORDS)
-    if story.description and len(words) >= MIN_PROSE_WORD_COUNT:
-        return english_word_count >= MIN_ENGLISH_WORD_SHARE * len(words)
-    # A headline alone may have no function word, which leaves the declared language.
-    return english_word_count > 0 or story.language is not None
+    if len(words) >= MIN_PROSE_WORD_COUNT:
+        return _is_english_prose(words)
+    # A short text may have no function word, which leaves the feed's language.
+    return _count_words(words, ENGLISH_WORDS) > 0 or story.language is not None
+
+
+def infer_feed_language(items: list[FeedItem]) -> str | None:
+    """Return "en" if `items`, taken together, read as English."""
+    words = [word for item in items for word in split_words(f"{item.title} {item.description}")]
+    return "en" if _is_english_prose(words) else None
+
+
+def _is_english_prose(words: list[str]) -> bool:
+    return _count_words(words, ENGLISH_WORDS) >= MIN_ENGLISH_WORD_SHARE * len(words)
 
 
 def _count_words(words: list[str], vocabulary: frozenset[str]) -> int:

@@ -7,12 +7,12 @@ from datetime import date, timedelta
 
 from dayleaf_server.models import Story
 from dayleaf_server.text import hash_text, measure_similarity
-from dayleaf_server.yesterday.exclusions import find_exclusion_reason
+from dayleaf_server.yesterday.exclusions import find_exclusion_reason, has_calm_term
 from dayleaf_server.yesterday.topics import Topic, match_topic
 
 STORY_COUNT = 7
 DUPLICATE_SIMILARITY = 0.5
-CUED_QUESTION_INTERVAL = timedelta(days=14)
+QUESTION_INTERVAL = timedelta(days=14)
 
 
 @dataclass(frozen=True)
@@ -23,11 +23,13 @@ class Candidate:
 
 
 def qualify_story(story: Story) -> Candidate | None:
-    """Return `story` with its topic, or None if it is excluded or has no topic."""
+    """Return `story` with its topic, or None if it is excluded, has no topic or may not be calm."""
     if find_exclusion_reason(story):
         return None
     match = match_topic(story)
-    return Candidate(story, match.topic, match.score) if match else None
+    if match is None or not (match.topic.always_calm or has_calm_term(story)):
+        return None
+    return Candidate(story, match.topic, match.score)
 
 
 def select_stories(stories: Iterable[Story], recent_headlines: Iterable[str]) -> list[Candidate]:
@@ -45,22 +47,31 @@ def select_stories(stories: Iterable[Story], recent_headlines: Iterable[str]) ->
 def choose_question(
     candidate: Candidate, prompt_date: date, last_use_dates: Mapping[str, date]
 ) -> str:
-    """Return a question cued by the headline, or else the topic's least recently used one."""
+    """Return the question of the candidate's topic that follows best from its headline.
+
+    A cued question is best, then one that shares a word with the headline, unless it was
+    used within QUESTION_INTERVAL. Otherwise it is the topic's least recently used question.
+    """
     topic, headline = candidate.topic, candidate.story.headline
 
     def get_date_distance(question: str) -> timedelta:
         # Absolute, because a late feed can publish a date after its successors.
         return abs(prompt_date - last_use_dates.get(question, date.min))
 
+    def choose_least_recent(questions: list[str]) -> str:
+        return max(
+            questions, key=lambda text: (get_date_distance(text), hash_text(headline + text))
+        )
+
     cued_questions = [
-        question
-        for question, cues in topic.cued_questions.items()
-        if cues.find_terms(headline) and get_date_distance(question) > CUED_QUESTION_INTERVAL
+        text for text, cues in topic.cued_questions.items() if cues.find_terms(headline)
     ]
-    return max(
-        cued_questions or topic.questions,
-        key=lambda question: (get_date_distance(question), hash_text(headline + question)),
-    )
+    related_questions = [text for text in topic.questions if measure_similarity(text, headline) > 0]
+    for questions in filter(None, (cued_questions, related_questions)):
+        question = choose_least_recent(questions)
+        if get_date_distance(question) > QUESTION_INTERVAL:
+            return question
+    return choose_least_recent(topic.questions)
 
 
 def _choose_next_story(remaining: list[Candidate], selected: list[Candidate]) -> Candidate:

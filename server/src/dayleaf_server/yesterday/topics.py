@@ -22,6 +22,8 @@ class Topic:
     ambiguous_keywords: TermMatcher
     # Phrases in which a keyword has another meaning, such as "sea change".
     idioms: TermMatcher
+    # Whether a story needs no calm term, because the topic rarely carries bad news.
+    always_calm: bool
     questions: list[str]
     # Questions that suit only the headlines that contain one of their cue terms.
     cued_questions: dict[str, TermMatcher]
@@ -47,6 +49,7 @@ def _load_topic(path: Traversable) -> Topic:
         keywords=TermMatcher(split_terms(data["keywords"])),
         ambiguous_keywords=TermMatcher(split_terms(data["ambiguous_keywords"])),
         idioms=TermMatcher(split_terms(data.get("idioms", ""))),
+        always_calm=data.get("always_calm", False),
         questions=data["questions"],
         cued_questions={
             question: TermMatcher(split_terms(cues))
@@ -58,8 +61,12 @@ def _load_topic(path: Traversable) -> Topic:
 def match_topic(story: Story) -> TopicMatch | None:
     """Return the topic that fits `story` best, or None if no topic clearly fits."""
     matches = [TopicMatch(topic, _score_topic(topic, story)) for topic in load_topics()]
-    best_match = max(matches, key=lambda match: match.score)
-    return best_match if best_match.score >= MIN_TOPIC_SCORE else None
+    return min(
+        (match for match in matches if match.score >= MIN_TOPIC_SCORE),
+        # A headline's subject usually comes first, so position breaks a tie.
+        key=lambda match: (-match.score, match.topic.keywords.find_first_index(story.headline)),
+        default=None,
+    )
 
 
 def _score_topic(topic: Topic, story: Story) -> int:
@@ -73,6 +80,8 @@ def _score_topic(topic: Topic, story: Story) -> int:
         return 0
     context = topic.idioms.remove_terms(" ".join([story.description, *story.categories]))
     context_keywords = set(topic.keywords.find_terms(context)) - keywords
+    if not keywords and not context_keywords:
+        return 0
     return (
         KEYWORD_SCORE * len(keywords)
         + AMBIGUOUS_KEYWORD_SCORE * len(ambiguous_keywords)

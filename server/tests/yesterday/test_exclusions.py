@@ -1,0 +1,84 @@
+import pytest
+
+from dayleaf_server.yesterday.exclusions import find_exclusion_reason
+from dayleaf_server.yesterday.selection import qualify_story
+from tests.support.stories import HEADLINES, create_story
+
+
+@pytest.mark.parametrize(
+    ("headline", "expected_reason"),
+    [
+        ("Gunman opens fire at a music festival", "violence"),
+        ("Much-loved poet DIES at 91", "death"),
+        ("Ada Example, painter of rivers, 1931-2026", "death"),
+        ("Choir leader abused his singers", "abuse"),
+        ("Thieves take a painting from the gallery", "crime"),
+        ("Floods reach the botanic garden", "disaster"),
+        ("Bird flu found in wild swans", "illness"),
+        ("Senator opens a new library", "politics"),
+        ("Sponsored: the coffee that chefs love", "advertising"),
+        ("The 10 best telescopes of the year", "advertising"),
+        ("This piano can be yours for $99", "advertising"),
+        ("Solar eclipse over Spain – live!", "live blog"),
+        ("Moon landing: as it happened", "live blog"),
+        ("Dolphins beat the Bears 21-14", "sports result"),
+        ("Puffins are vanishing from the coast", "distress"),
+        ("The Earthâ€™s oldest trees are mapped", "unreadable"),
+        ("Otters are back", "headline too short"),
+        ("Otters are back " * 10, "headline too long"),
+    ],
+)
+def test_headline_is_excluded(headline, expected_reason):
+    assert find_exclusion_reason(create_story(headline)).startswith(expected_reason)
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"description": "They were last seen before the war."},
+        {"description": "This story was originally published by a partner."},
+        {"categories": ["Obituaries"]},
+        {"url": "https://example.org/nature/live/2026/otters"},
+    ],
+)
+def test_context_excludes_a_calm_headline(fields):
+    assert qualify_story(create_story(HEADLINES[0], **fields)) is None
+
+
+@pytest.mark.parametrize(
+    "headline",
+    [
+        "Killer whales learn to imitate speech",
+        "Award for a warm welcome at the library",
+        "Why otters live in family groups",
+        "Dumpling chefs share their favourite folds",
+    ],
+)
+def test_harmless_use_of_a_term_is_kept(headline):
+    assert qualify_story(create_story(headline)) is not None
+
+
+def test_bad_news_without_an_excluded_term_is_dropped_for_lack_of_a_calm_term():
+    story = create_story("School bus leaves road and lands in river")
+
+    assert find_exclusion_reason(story) is None
+    assert qualify_story(story) is None
+
+
+@pytest.mark.parametrize(
+    ("headline", "fields"),
+    [
+        ("Mars Rover findet Wasser", {"language": "de-DE"}),
+        ("Mars Rover findet Wasser", {"language": None}),
+        ("Le robot de la NASA arrive sur Mars", {"language": "en"}),
+        ("Марсоход NASA нашёл воду", {"language": "en"}),
+        ("NASA robot tutkii Mars", {"description": "Mönkijä löysi uusia merkkejä vedestä. " * 5}),
+    ],
+)
+def test_story_in_another_language_is_excluded(headline, fields):
+    assert find_exclusion_reason(create_story(headline, **fields)) == "not English"
+
+
+@pytest.mark.parametrize("language", ["en-GB", "EN_us", "eng", None])
+def test_english_story_is_kept(language):
+    assert find_exclusion_reason(create_story(HEADLINES[0], language=language)) is None

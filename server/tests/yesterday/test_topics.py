@@ -1,0 +1,49 @@
+import pytest
+
+from dayleaf_server.yesterday.topics import load_topics, match_topic
+from tests.support.stories import create_story
+from tests.support.wording import find_malformed_prompts, find_near_duplicates
+
+QUESTIONS = [text for topic in load_topics() for text in [*topic.questions, *topic.cued_questions]]
+
+
+def test_bank_has_at_least_20_topics_of_15_questions():
+    assert len(load_topics()) >= 20
+    assert [topic.name for topic in load_topics() if len(topic.questions) < 15] == []
+
+
+def test_questions_are_short_sentences():
+    assert find_malformed_prompts(QUESTIONS) == []
+
+
+def test_questions_have_no_near_duplicates():
+    assert find_near_duplicates(QUESTIONS) == []
+
+
+def test_topic_with_the_most_keywords_is_chosen():
+    story = create_story("Ferry crew’s choir records an album")
+
+    assert match_topic(story).topic.name == "music"
+
+
+def test_earliest_keyword_breaks_a_tie():
+    assert match_topic(create_story("Otters settle beside a bakery")).topic.name == "wildlife"
+
+
+def test_description_confirms_an_ambiguous_keyword():
+    story = create_story("A new star is born", description="Astronomers watched it form.")
+
+    assert match_topic(story).topic.name == "space"
+
+
+@pytest.mark.parametrize(
+    ("headline", "description"),
+    [
+        ("A new star is born", ""),
+        ("A sea change for accountants", ""),
+        ("An unexpected result", "Astronomers used a telescope to see a comet."),
+    ],
+    ids=["ambiguous keyword", "idiom", "keywords outside the headline"],
+)
+def test_weak_evidence_gives_no_topic(headline, description):
+    assert match_topic(create_story(headline, description=description)) is None
