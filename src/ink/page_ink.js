@@ -78,7 +78,10 @@ export class PageInk {
   }
 
   remove(strokes) {
-    for (const stroke of strokes.filter(candidate => this.has(candidate))) {
+    for (const stroke of strokes) {
+      if (!this.has(stroke)) {
+        continue;
+      }
       const {bounds} = getCentreline(stroke);
       this.slots[this.sequenceNumbers.get(stroke)] = null;
       this.strokeCount -= 1;
