@@ -1,4 +1,6 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: ['react-native-worklets/plugin'],
+  // Jest runs CommonJS, where Node does not provide import().
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

@@ -12,10 +12,35 @@ function getDirection(text) {
   return element.matches(':dir(rtl)') ? 'rtl' : 'ltr';
 }
 
+/** Lays `text` out as react-native-web's Text does, and reads its lines back. */
+function breakParagraph(text, {fontSize, width}) {
+  const element = document.createElement('div');
+  element.dir = 'auto';
+  element.textContent = text;
+  element.style.cssText = `position: fixed; visibility: hidden; width: ${width}px;
+    font: ${fontSize}px/3 Literata-Regular; white-space: pre-wrap;
+    overflow-wrap: break-word`;
+  document.body.append(element);
+  const range = document.createRange();
+  const lines = [];
+  let lineTop = -Infinity;
+  for (const {segment, index} of new Intl.Segmenter().segment(text)) {
+    range.setStart(element.firstChild, index);
+    range.setEnd(element.firstChild, index + segment.length);
+    const top = [...range.getClientRects()].pop()?.top;
+    if (lines.length === 0 || top > lineTop + fontSize) {
+      lines.push('');
+      lineTop = top ?? element.getBoundingClientRect().top + fontSize;
+    }
+    lines[lines.length - 1] += segment;
+  }
+  element.remove();
+  return lines;
+}
+
 export const textRenderer = {
-  async measureWidths({texts, fontSize}) {
-    const context = createContext(fontSize);
-    return texts.map(text => context.measureText(text).width);
+  async breakLines({texts, ...layout}) {
+    return texts.map(text => breakParagraph(text, layout));
   },
 
   async renderLine({text, fontSize, colour, scale}) {

@@ -9,6 +9,7 @@ import {createRecognizer} from '../../dev/stand_ins/recognizer';
 import {createSyncStore} from '../../dev/stand_ins/sync_store';
 import PromptService from '../../src/api/PromptService';
 import {createSqliteDriver} from './sqlite_driver';
+import {textRenderer} from './text_renderer';
 
 const FONTS_DIRECTORY = path.join(__dirname, '../../assets/fonts');
 
@@ -57,7 +58,7 @@ export function createTestServices({
     },
     share: {shareFile: jest.fn(async () => ({isCancelled: false}))},
     documentPicker: {pickFile: jest.fn(async () => null)},
-    textRenderer: {measureWidths: jest.fn(), renderLine: jest.fn()},
+    textRenderer,
     fonts: {
       readFont: async name =>
         new Uint8Array(
