@@ -1,0 +1,127 @@
+// Each function merges one row of a backup into the journal, and returns
+// 'added', 'updated', or null if the row did not change.
+import {getDaysLeft} from '../../utils/retention';
+import {applyFieldChanges} from '../field_times';
+import {
+  hasContentCopy,
+  hasPageVersion,
+  insertPromptSet,
+} from '../queries/backup_queries';
+import {
+  hasSameContent,
+  mergeEntries,
+  mergeFolders,
+  mergePositions,
+} from '../records/record_merge';
+import {entrySchema, folderSchema} from '../records/record_schemas';
+import {getEntry, upsertEntry} from '../repositories/entry_repository';
+import {getFolder, upsertFolder} from '../repositories/folder_repository';
+import {
+  getPage,
+  updatePagePosition,
+  upsertPage,
+} from '../repositories/page_repository';
+import {upsertPageVersion} from '../repositories/page_version_repository';
+import {insertPrompt} from '../repositories/prompt_repository';
+import {trackChange} from './change_tracking';
+import {keepPageVersion} from './page_version_operations';
+
+function isSameRecord(schema, first, second) {
+  return (
+    JSON.stringify(schema.parse(first)) === JSON.stringify(schema.parse(second))
+  );
+}
+
+/** Restarts a retention that has ended, or the next launch would purge the row. */
+function renewRetention(session, removedAt) {
+  return removedAt !== null && getDaysLeft(removedAt, session.time) === 0
+    ? session.time
+    : removedAt;
+}
+
+async function restoreFolder(session, folder) {
+  const stored = await getFolder(session, folder.id);
+  const merged = stored ? mergeFolders(stored, folder) : folder;
+  if (stored && isSameRecord(folderSchema, stored, merged)) {
+    return null;
+  }
+  await upsertFolder(session, merged);
+  await trackChange(session, 'folder', folder.id);
+  return stored ? 'updated' : 'added';
+}
+
+/** A backup never moves a stored entry to Trash, or shortens its time there. */
+function mergeStoredEntry(stored, entry) {
+  if (entry.deletedAt === null) {
+    return mergeEntries(stored, entry);
+  }
+  return mergeEntries(stored, {
+    ...entry,
+    deletedAt: stored.deletedAt,
+    fieldTimes: {...entry.fieldTimes, deletedAt: stored.fieldTimes.deletedAt},
+  });
+}
+
+async function restoreEntry(session, entry) {
+  const stored = await getEntry(session, entry.id);
+  const merged = stored
+    ? mergeStoredEntry(stored, entry)
+    : applyFieldChanges(session, entry, {
+        deletedAt: renewRetention(session, entry.deletedAt),
+      });
+  if (stored && isSameRecord(entrySchema, stored, merged)) {
+    return null;
+  }
+  await upsertEntry(session, merged);
+  await trackChange(session, 'entry', entry.id);
+  return stored ? 'updated' : 'added';
+}
+
+async function restorePageVersion(session, version) {
+  if (await hasPageVersion(session, version.id)) {
+    return null;
+  }
+  const replacedAt = renewRetention(session, version.replacedAt);
+  await upsertPageVersion(session, {...version, replacedAt});
+  await trackChange(session, 'pageVersion', version.id);
+  return 'added';
+}
+
+/** Of two pages that differ, the older becomes an earlier version, once. */
+async function restorePage(session, page) {
+  const stored = await getPage(session, page.id);
+  const position = mergePositions(stored ?? page, page);
+  const isNewer = !stored || page.updatedAt > stored.updatedAt;
+  if (stored && !hasSameContent(stored, page)) {
+    const olderPage = isNewer ? stored : page;
+    if (!(await hasContentCopy(session, olderPage))) {
+      await keepPageVersion(session, olderPage, 'conflict');
+    }
+  }
+  if (isNewer) {
+    await upsertPage(session, {...page, ...position});
+  } else if (position.position !== stored.position) {
+    await updatePagePosition(session, {...stored, ...position});
+  } else {
+    return null;
+  }
+  await trackChange(session, 'page', page.id);
+  return stored ? 'updated' : 'added';
+}
+
+/** Prompts are a cache that only grows, so storing one is not reported. */
+function storeSilently(insertRow) {
+  return async (session, row) => {
+    await insertRow(session, row);
+    return null;
+  };
+}
+
+export const ROW_RESTORERS = {
+  folders: restoreFolder,
+  prompts: storeSilently(insertPrompt),
+  promptSets: storeSilently(insertPromptSet),
+  entries: restoreEntry,
+  pageVersions: restorePageVersion,
+  pages: restorePage,
+};
