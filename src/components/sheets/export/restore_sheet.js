@@ -1,0 +1,52 @@
+import {observer} from 'mobx-react';
+import {useEffect, useState} from 'react';
+import {Button} from '../../controls/button';
+import {Sheet, useCloseSheet} from '../sheet';
+import {BackupSummary} from './backup_summary';
+import {JobProgress} from './job_progress';
+import {RestoreFailure} from './restore_failure';
+import {RestoreResult} from './restore_result';
+import {useExports} from './use_exports';
+
+/** Payload: `{file}`, a picked document. Checks it, shows it, then restores it. */
+export const RestoreSheet = observer(function RestoreSheet({payload: {file}}) {
+  const store = useExports();
+  const closeSheet = useCloseSheet();
+  const [backup, setBackup] = useState(null);
+  const [result, setResult] = useState(null);
+
+  useEffect(() => {
+    store.inspectBackup(file).then(setBackup);
+  }, [store, file]);
+
+  const restore = () => store.restoreBackup(backup).then(setResult);
+  const close = () => closeSheet();
+
+  let content;
+  let button = null;
+  if (result) {
+    content = <RestoreResult result={result} />;
+    button = <Button label="Done" onPress={close} />;
+  } else if (store.errorCode) {
+    content = <RestoreFailure errorCode={store.errorCode} />;
+    button = backup ? (
+      <Button label="Try again" onPress={restore} />
+    ) : (
+      <Button label="Done" variant="secondary" onPress={close} />
+    );
+  } else if (!backup) {
+    content = <JobProgress label="Checking the backup" onCancel={close} />;
+  } else if (store.isRunning) {
+    content = (
+      <JobProgress label="Restoring your journal" onCancel={store.reset} />
+    );
+  } else {
+    content = <BackupSummary backup={backup} />;
+    button = <Button label="Restore this backup" onPress={restore} />;
+  }
+  return (
+    <Sheet title="Restore" footer={button}>
+      {content}
+    </Sheet>
+  );
+});
