@@ -1,4 +1,3 @@
-import React from 'react';
 import {AppRegistry} from 'react-native';
 
 import {name as appName} from './app.json';

@@ -4,7 +4,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 const {chromium} = require('@playwright/test');
 const {PNG} = require('pngjs');
-const {launchOptions} = require('../../playwright.config').use;
+const {findChromium} = require('../../dev/find_chromium');
 
 const ROOT = path.join(__dirname, '../..');
 const IOS_CATALOGUE = 'ios/Dayleaf/Images.xcassets';
@@ -111,7 +111,7 @@ async function renderImages() {
       listAndroidImages(density, scale),
     ),
   ];
-  const browser = await chromium.launch(launchOptions);
+  const browser = await chromium.launch({executablePath: findChromium()});
   try {
     const page = await browser.newPage();
     for (const image of images) {

@@ -1,4 +1,3 @@
-import React from 'react';
 import {Platform, requireNativeComponent, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
