@@ -32,12 +32,20 @@ export async function purgeEntry(session, entryId) {
   await trackDeletion(session, 'entry', {id: entryId});
 }
 
-/** Purges the trashed entries and earlier versions whose retention has ended. */
-export async function purgeExpiredRecords(session) {
-  const latestTime = session.time - RETENTION_MS;
+async function purgeEntriesTrashedBy(session, latestTime) {
   for (const entryId of await listEntryIdsTrashedBy(session, latestTime)) {
     await purgeEntry(session, entryId);
   }
+}
+
+export function emptyTrash(session) {
+  return purgeEntriesTrashedBy(session, Number.MAX_SAFE_INTEGER);
+}
+
+/** Purges the trashed entries and earlier versions whose retention has ended. */
+export async function purgeExpiredRecords(session) {
+  const latestTime = session.time - RETENTION_MS;
+  await purgeEntriesTrashedBy(session, latestTime);
   for (const version of await listPageVersionsReplacedBy(session, latestTime)) {
     await deletePageVersion(session, version);
   }

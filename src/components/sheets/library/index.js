@@ -1,1 +1,13 @@
-export const LIBRARY_SHEETS = {};
+import {CalendarSheet} from './calendar_sheet';
+import {CollectionsSheet} from './collections_sheet';
+import {DayEntriesSheet} from './day_entries_sheet';
+import {FolderNameSheet} from './folder_name_sheet';
+import {MoveToFolderSheet} from './move_to_folder_sheet';
+
+export const LIBRARY_SHEETS = {
+  calendar: CalendarSheet,
+  collections: CollectionsSheet,
+  'day-entries': DayEntriesSheet,
+  'folder-name': FolderNameSheet,
+  'move-to-folder': MoveToFolderSheet,
+};

@@ -1,0 +1,52 @@
+import Compass from 'lucide-react-native/icons/compass';
+import Folder from 'lucide-react-native/icons/folder';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import {
+  formatLongDate,
+  formatShortDate,
+  formatTime,
+  toCalendarDate,
+} from '../../utils/dates';
+import {formatCount} from '../../utils/format_count';
+
+const UNFILED_LOCATIONS = {
+  journal: {name: 'Unfiled', icon: Inbox},
+  guided: {name: 'Guided', icon: Compass},
+  yesterday: {name: 'Yesterday', icon: Newspaper},
+};
+
+/** An entry is named by its title, else by its prompt, else by its date. */
+export function getEntryName(entry, today) {
+  return entry.title ?? entry.promptText ?? formatLongDate(entry.date, today);
+}
+
+/** Returns `{name, icon}` of the entry's folder or, for an unfiled response, its source. */
+export function getEntryLocation(entry) {
+  return entry.folderName === null
+    ? UNFILED_LOCATIONS[entry.kind]
+    : {name: entry.folderName, icon: Folder};
+}
+
+/** The line below the name. It does not repeat a date that is the name. */
+export function formatEntryTime(entry, today) {
+  const creationDate = toCalendarDate(entry.createdAt);
+  const time = creationDate === entry.date && formatTime(entry.createdAt);
+  if (entry.date === today) {
+    return time ? `Today · ${time}` : 'Today';
+  }
+  if (entry.title ?? entry.promptText) {
+    return formatShortDate(entry.date, today);
+  }
+  return time || `Added ${formatShortDate(creationDate, today)}`;
+}
+
+/** The accessibility label of an entry summary. */
+export function describeEntry(entry, today) {
+  return [
+    getEntryName(entry, today),
+    formatEntryTime(entry, today),
+    getEntryLocation(entry).name,
+    formatCount(entry.pageCount, 'page'),
+  ].join(', ');
+}

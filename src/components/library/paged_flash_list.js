@@ -1,0 +1,78 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {observer} from 'mobx-react';
+import {useCallback} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {SPACING} from '../../theme/tokens';
+import {Button} from '../controls/button';
+import {MessageState} from '../controls/message_state';
+
+// Otherwise an entry added at the top would be inserted above the viewport.
+const CONTENT_POSITION = {disabled: true};
+
+function ReadFailure({onRetry}) {
+  return (
+    <MessageState
+      icon={CircleAlert}
+      title="Your pages couldn’t be read"
+      message="Nothing has been changed or removed.">
+      <Button label="Try again" onPress={onRetry} />
+    </MessageState>
+  );
+}
+
+/**
+ * Shows `data` from `store`, a PagedList, below `header`, or `emptyState` if
+ * there is none. Other props go to FlashList.
+ */
+export const PagedFlashList = observer(function PagedFlashListView({
+  store,
+  data,
+  header,
+  emptyState,
+  ...props
+}) {
+  useFocusEffect(
+    useCallback(() => {
+      store.setVisible(true);
+      return () => store.setVisible(false);
+    }, [store]),
+  );
+
+  if (store.hasFailed || data.length === 0) {
+    return (
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={styles.emptyContent}>
+        {header}
+        {store.hasFailed ? (
+          <ReadFailure onRetry={() => store.refresh()} />
+        ) : (
+          emptyState
+        )}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={data}
+      tabIndex={0}
+      ListHeaderComponent={header}
+      onEndReached={() => store.loadMore()}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  emptyContent: {flexGrow: 1},
+  content: {paddingBottom: SPACING.xl},
+});
