@@ -6,9 +6,11 @@ import {createSampleStrokes, SAMPLE_PAGE} from './sample_strokes';
 import {StaticPage} from './static_page';
 
 const HEIGHT = 116;
+// What the typed line needs at the widest spacing.
+const MINIMUM_PAGE_WIDTH = 360;
 const FIRST_BASELINE = 44;
 
-/** A strip of `paper` with a handwritten and a typed line, at its real size. */
+/** A strip of `paper` with a handwritten and a typed line. */
 export function PaperPreview({paper}) {
   const {inkColour, lineSpacing} = paper;
   const [width, setWidth] = useState(0);
@@ -30,8 +32,8 @@ export function PaperPreview({paper}) {
           pageLayout={pageLayout}
           paper={paper}
           strokes={strokes}
-          typedText={'\njumps over the dog.'}
-          scale={1}
+          typedText={'\njumps over the lazy dog.'}
+          scale={Math.min(1, width / MINIMUM_PAGE_WIDTH)}
           top={getBaseline(pageLayout, 1) - FIRST_BASELINE}
           width={width}
           height={HEIGHT}

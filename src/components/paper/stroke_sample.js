@@ -90,7 +90,6 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADII.control,
     overflow: 'hidden',
   },
   eraser: {borderWidth: 1, borderRadius: RADII.pill},
