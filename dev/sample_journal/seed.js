@@ -1,2 +1,30 @@
-/** Receives the services before the app mounts, and fills an empty journal. */
-export async function seedSampleJournal() {}
+import {Dimensions} from 'react-native';
+import {openDatabase} from '../../src/database/database';
+import {getPageSize} from '../../src/ink/page_layout';
+import {writeSampleJournal} from './write_journal';
+
+async function isJournalUnused(session) {
+  const row = await session.getRow(
+    `SELECT 1 FROM entries UNION ALL SELECT 1 FROM folders
+     UNION ALL SELECT 1 FROM tombstones LIMIT 1`,
+  );
+  return row === null;
+}
+
+/**
+ * Fills a journal that has never been written in, before the app mounts. `size`
+ * is 'week', 'sample' (a year), 'decade' or a number of pages.
+ */
+export async function seedSampleJournal(services, size = 'sample') {
+  const pageSize = getPageSize(Dimensions.get('window').width);
+  const database = await openDatabase(services.database);
+  try {
+    await database.write(async session => {
+      if (await isJournalUnused(session)) {
+        await writeSampleJournal(session, {size, pageSize});
+      }
+    });
+  } finally {
+    await database.close();
+  }
+}
