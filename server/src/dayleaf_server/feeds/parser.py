@@ -70,8 +70,10 @@ def _parse_xml(content: bytes, feed_url: str, http_charset: str | None) -> etree
             remove_pis=True,
         )
         root = etree.fromstring(content, parser, base_url=feed_url)
-    except (etree.XMLSyntaxError, LookupError) as error:
-        raise FeedError(f"invalid XML: {error}") from error
+    except etree.XMLSyntaxError as error:
+        raise FeedError(f"invalid XML: {error.msg}") from error
+    except LookupError as error:
+        raise FeedError(f"unknown HTTP charset {http_charset!r}") from error
     # libxml2 expands entities in attribute values whatever resolve_entities says.
     internal_dtd = root.getroottree().docinfo.internalDTD
     if internal_dtd is not None and internal_dtd.entities():

@@ -32,20 +32,18 @@ def is_english(story: Story) -> bool:
     if _count_words(headline_words, FOREIGN_WORDS) > _count_words(headline_words, ENGLISH_WORDS):
         return False
     words = headline_words + split_words(story.description)
+    english_word_count = _count_words(words, ENGLISH_WORDS)
     if len(words) >= MIN_PROSE_WORD_COUNT:
-        return _is_english_prose(words)
+        return english_word_count >= MIN_ENGLISH_WORD_SHARE * len(words)
     # A short text may have no function word, which leaves the feed's language.
-    return _count_words(words, ENGLISH_WORDS) > 0 or story.language is not None
+    return english_word_count > 0 or story.language is not None
 
 
 def infer_feed_language(items: list[FeedItem]) -> str | None:
     """Return "en" if `items`, taken together, read as English."""
     words = [word for item in items for word in split_words(f"{item.title} {item.description}")]
-    return "en" if _is_english_prose(words) else None
-
-
-def _is_english_prose(words: list[str]) -> bool:
-    return _count_words(words, ENGLISH_WORDS) >= MIN_ENGLISH_WORD_SHARE * len(words)
+    net_word_count = _count_words(words, STOP_WORDS) - _count_words(words, FOREIGN_WORDS)
+    return "en" if net_word_count >= MIN_ENGLISH_WORD_SHARE * len(words) else None
 
 
 def _count_words(words: list[str], vocabulary: frozenset[str]) -> int:
