@@ -1,5 +1,5 @@
 /**
- * The browser preview. Query parameters: `journal=sample`,
+ * The browser preview. Query parameters: `journal=week|sample|decade`,
  * `entitlement=none|active|expired`, `panel=hidden`, and the initial value of
  * any stand-in state, such as `disk=full`.
  */
@@ -34,7 +34,7 @@ async function startPreview() {
   });
   await Promise.all([
     loadFonts(),
-    query.journal === 'sample' && seedSampleJournal(services),
+    query.journal && seedSampleJournal(services, query.journal),
   ]);
 
   function Preview() {
