@@ -1,4 +1,5 @@
 import {
+  memo,
   useCallback,
   useEffect,
   useImperativeHandle,
@@ -12,6 +13,7 @@ import {
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {scheduleOnUI} from 'react-native-worklets';
 
 import {
   getBaseline,
@@ -28,6 +30,7 @@ import {useInkInput} from './use_ink_input';
 import {useNavigationGestures} from './use_navigation_gestures';
 import {createViewport} from './viewport';
 
+const RECORD_PROPS = ['page', 'paper', 'tool', 'handlers'];
 const PAGE_GAP = 12;
 // A neighbour's ink is drawn after the open page's, and after a turn has ended.
 const NEIGHBOUR_DELAY_MS = 300;
@@ -41,11 +44,26 @@ function useHasElapsed(delay) {
   return hasElapsed;
 }
 
+function isShallowEqual(first, second) {
+  return Object.keys({...first, ...second}).every(
+    key => first[key] === second[key],
+  );
+}
+
+// A render sends every gesture's configuration to the native side again.
+function arePropsEqual(previous, next) {
+  return Object.keys(next).every(name =>
+    RECORD_PROPS.includes(name)
+      ? isShallowEqual(previous[name], next[name])
+      : previous[name] === next[name],
+  );
+}
+
 /**
  * One page of PageCanvas's strip, filling the view, with its own scroll and
  * zoom. Only the open page takes input.
  */
-export function PageView({
+export const PageView = memo(function PageView({
   ref,
   page,
   isOpen,
@@ -107,12 +125,13 @@ export function PageView({
     focusText: () => textInputRef.current?.focus(),
     blurText: () => textInputRef.current?.blur(),
     toggleZoom: () =>
-      toggleZoom(camera, viewport, {x: 0, y: viewport.topInset}),
+      scheduleOnUI(toggleZoom, camera, viewport, {x: 0, y: viewport.topInset}),
   }));
 
   const revealLine = useCallback(
     lineNumber =>
-      revealRows(
+      scheduleOnUI(
+        revealRows,
         camera,
         viewport,
         getBaseline(pageLayout, lineNumber - 1.5),
@@ -184,7 +203,8 @@ export function PageView({
       </GestureDetector>
     </Animated.View>
   );
-}
+},
+arePropsEqual);
 
 const styles = StyleSheet.create({
   slot: {position: 'absolute', inset: 0, overflow: 'hidden'},

@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {PixelRatio} from 'react-native';
 import {
   useAnimatedReaction,
@@ -6,7 +6,7 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {scheduleOnRN} from 'react-native-worklets';
+import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 
 import {clampCamera, getRenderRegion, isZoomed, zoomCamera} from './viewport';
 
@@ -54,6 +54,7 @@ export function toggleZoom(camera, viewport, focus) {
 
 /** Scrolls as little as puts page rows `top` to `bottom` between the insets. */
 export function revealRows(camera, viewport, top, bottom) {
+  'worklet';
   const {x, y, scale} = readCamera(camera);
   const highestY = viewport.height - viewport.bottomInset - bottom * scale;
   const lowestY = viewport.topInset - top * scale;
@@ -65,6 +66,20 @@ export function revealRows(camera, viewport, top, bottom) {
   if (target.y !== y) {
     camera.y.set(withTiming(target.y, TRANSITION));
   }
+}
+
+/** Keeps the same page row at the top inset. A new width resets the zoom. */
+function refitCamera(camera, previousViewport, viewport) {
+  'worklet';
+  const current = readCamera(camera);
+  const scale =
+    previousViewport.fitScale === viewport.fitScale
+      ? current.scale
+      : viewport.fitScale;
+  const topRow = (previousViewport.topInset - current.y) / current.scale;
+  const y = viewport.topInset - topRow * scale;
+  setCamera(camera, clampCamera(viewport, {x: current.x, y, scale}));
+  camera.rasterScale.set(scale);
 }
 
 /**
@@ -89,28 +104,12 @@ export function useCamera(viewport) {
   );
 
   const previousViewportRef = useRef(viewport);
-  useEffect(() => {
+  useLayoutEffect(() => {
     const previous = previousViewportRef.current;
     previousViewportRef.current = viewport;
-    if (previous === viewport) {
-      return;
+    if (previous !== viewport) {
+      scheduleOnUI(refitCamera, camera, previous, viewport);
     }
-    // Keeps the same page row at the top inset. A new width resets the zoom.
-    const current = readCamera(camera);
-    const nextScale =
-      previous.fitScale === viewport.fitScale
-        ? current.scale
-        : viewport.fitScale;
-    const topRow = (previous.topInset - current.y) / current.scale;
-    setCamera(
-      camera,
-      clampCamera(viewport, {
-        x: current.x,
-        y: viewport.topInset - topRow * nextScale,
-        scale: nextScale,
-      }),
-    );
-    camera.rasterScale.set(nextScale);
   }, [camera, viewport]);
 
   useAnimatedReaction(

@@ -67,8 +67,7 @@ export function useNavigationGestures({
       'worklet';
       recordBegin(panContactCount, event);
       panOrigin.set({x: event.absoluteX, y: event.absoluteY});
-      camera.x.set(camera.x.get());
-      camera.y.set(camera.y.get());
+      stopCamera(camera);
     },
     onActivate: event => {
       'worklet';
