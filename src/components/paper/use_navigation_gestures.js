@@ -55,10 +55,11 @@ export function useNavigationGestures({
   };
 
   // In Ink mode on iOS, cancelling the view's touches would cancel the stroke.
-  const common = {enabled: isEnabled, cancelsTouchesInView: !isInkMode};
+  const cancelsTouchesInView = !isInkMode;
 
   const pan = usePanGesture({
-    ...common,
+    enabled: isEnabled,
+    cancelsTouchesInView,
     minDistance: PAN_THRESHOLD,
     minPointers: isFingerDrawing ? 2 : 1,
     averageTouches: true,
@@ -116,7 +117,8 @@ export function useNavigationGestures({
   });
 
   const pinch = usePinchGesture({
-    ...common,
+    enabled: isEnabled,
+    cancelsTouchesInView,
     onBegin: event => {
       'worklet';
       recordBegin(pinchContactCount, event);
@@ -155,7 +157,7 @@ export function useNavigationGestures({
 
   // Otherwise two taps select a word or leave two dots.
   const doubleTap = useTapGesture({
-    ...common,
+    cancelsTouchesInView,
     enabled: isEnabled && isInkMode && !isFingerDrawing,
     numberOfTaps: 2,
     maxDuration: 250,
