@@ -63,12 +63,15 @@ export function createCanvas(writer, height) {
     fillShapes(shapes, offset) {
       const translation = formatNumbers(0, -offset);
       operators.push(`q ${PATH_SCALE} 0 0 ${PATH_SCALE} ${translation} cm`);
+      let previous = {};
       for (const {path, colour, opacity} of shapes) {
-        const state = `Opacity${Math.round(opacity * 100)}`;
-        opacities[state] = {ca: opacity};
-        operators.push(
-          `/${state} gs ${formatColour(colour)} rg\n${convertPath(path)}f`,
-        );
+        if (colour !== previous.colour || opacity !== previous.opacity) {
+          const state = `Opacity${Math.round(opacity * 100)}`;
+          opacities[state] = {ca: opacity};
+          operators.push(`/${state} gs ${formatColour(colour)} rg`);
+          previous = {colour, opacity};
+        }
+        operators.push(`q ${convertPath(path)}f Q`);
       }
       operators.push('Q');
       endStream();

@@ -8,7 +8,7 @@ import {
   PDFTrailerDict,
 } from 'pdf-lib';
 
-// Higher levels take twice as long on path data and save under a tenth.
+// Higher levels take longer and barely shrink path data.
 const COMPRESSION_LEVEL = 1;
 
 /**

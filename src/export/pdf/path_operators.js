@@ -35,11 +35,16 @@ function formatQuadratic(x, y, controlX, controlY, endX, endY) {
   return `${first} ${second} ${end} c\n`;
 }
 
-/** Converts the path data of an ink shape to PDF path construction operators. */
+/**
+ * Converts the path data of an ink shape to PDF path construction operators.
+ * They first move the origin to the path's start: compression takes most of an
+ * export's time, and small coordinates leave less to compress.
+ */
 export function convertPath(path) {
   const operators = [];
   let index = 0;
   let command;
+  let origin = null;
   let x = 0;
   let y = 0;
 
@@ -68,6 +73,12 @@ export function convertPath(path) {
     if (command === MOVE) {
       x = readInteger();
       y = readInteger();
+      if (origin === null) {
+        origin = {x, y};
+        operators.push(`1 0 0 1 ${x} ${y} cm\n`);
+      }
+      x -= origin.x;
+      y -= origin.y;
       operators.push(`${x} ${y} m\n`);
     } else if (command === LINE) {
       x += readInteger();

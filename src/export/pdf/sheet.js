@@ -48,8 +48,10 @@ async function drawInk(canvas, sheet, {pageColour}, job) {
   const strokes = sortForDrawing(sheet.strokes);
   for (let start = 0; start < strokes.length; start += STROKE_BATCH_SIZE) {
     await job.checkpoint();
-    const batch = strokes.slice(start, start + STROKE_BATCH_SIZE);
-    canvas.fillShapes(getInkShapes(batch, pageColour), sheet.offset);
+    const shapes = strokes
+      .slice(start, start + STROKE_BATCH_SIZE)
+      .flatMap(stroke => getInkShapes([stroke], pageColour));
+    canvas.fillShapes(shapes, sheet.offset);
   }
 }
 
