@@ -1,6 +1,8 @@
 import {fromByteArray, toByteArray} from 'base64-js';
 import {NativeModules} from 'react-native';
 
+import {CodedError} from '../utils/coded_error';
+
 /**
  * @typedef {'notAuthenticated' | 'quotaExceeded' | 'changeTokenExpired' |
  *   'zoneNotFound' | 'userDeletedZone' | 'rateLimited' | 'limitExceeded' |
@@ -18,8 +20,7 @@ const ALREADY_SAVED = 'serverRecordChanged';
 const ALREADY_DELETED = 'unknownItem';
 
 function createCloudKitError({code, message, retryAfterSeconds}) {
-  return Object.assign(new Error(message), {
-    code,
+  return Object.assign(new CodedError(code, message), {
     retryAfterMs: retryAfterSeconds == null ? null : retryAfterSeconds * 1000,
   });
 }
@@ -103,7 +104,7 @@ export const cloudKit = {
    */
   async fetchChanges(token, limit = 50) {
     const page = await NativeModules.DayleafCloudKit.fetchChanges(
-      token,
+      token ?? '',
       limit,
     ).catch(rethrowAsCloudKitError);
     return {

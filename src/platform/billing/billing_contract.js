@@ -1,3 +1,5 @@
+import {CodedError} from '../../utils/coded_error';
+
 /** The subscription products, with the same ids in both stores. */
 export const PERIOD_BY_PRODUCT_ID = {
   'app.dayleaf.plus.monthly': 'month',
@@ -8,11 +10,6 @@ export const PRODUCT_IDS = Object.keys(PERIOD_BY_PRODUCT_ID);
 
 /** Emitted by both native modules when a transaction changes. */
 export const PURCHASES_CHANGED_EVENT = 'dayleafPurchasesChanged';
-
-/** @param {'unreachable' | 'refused'} code */
-export function createBillingError(code, message) {
-  return Object.assign(new Error(message), {code});
-}
 
 /**
  * Lists the store's products in the order of PRODUCT_IDS. A store omits an id
@@ -31,7 +28,7 @@ export function listProducts(storeProducts) {
       })),
   );
   if (products.length === 0) {
-    throw createBillingError(
+    throw new CodedError(
       'refused',
       `The store sells none of ${PRODUCT_IDS.join(', ')}`,
     );

@@ -1,7 +1,7 @@
 import {DeviceEventEmitter, NativeModules} from 'react-native';
 
+import {CodedError} from '../../utils/coded_error';
 import {
-  createBillingError,
   createEntitlement,
   createSubscribe,
   listProducts,
@@ -33,7 +33,7 @@ const UNREACHABLE_CODES = [
 const PURCHASE_STATE = {purchased: 1, pending: 2};
 
 function rethrowAsBillingError({code, message}) {
-  throw createBillingError(
+  throw new CodedError(
     UNREACHABLE_CODES.includes(code) ? 'unreachable' : 'refused',
     `Play Billing failed with response code ${code}: ${message}`,
   );
@@ -104,7 +104,7 @@ export function createPlayBilling() {
   async function launchPurchase(productId) {
     const basePlan = (await fetchBasePlans()).find(({id}) => id === productId);
     if (!basePlan) {
-      throw createBillingError('refused', `${productId} has no base plan`);
+      throw new CodedError('refused', `${productId} has no base plan`);
     }
     return playBilling
       .purchase(productId, basePlan.offerToken)
@@ -131,7 +131,7 @@ export function createPlayBilling() {
       return {status: 'cancelled'};
     }
     if (!entitlement.active && !entitlement.isPending) {
-      throw createBillingError(
+      throw new CodedError(
         'refused',
         `The purchase of ${productId} granted no subscription`,
       );

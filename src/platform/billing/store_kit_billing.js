@@ -1,7 +1,7 @@
 import {NativeEventEmitter, NativeModules} from 'react-native';
 
+import {CodedError} from '../../utils/coded_error';
 import {
-  createBillingError,
   createEntitlement,
   createSubscribe,
   listProducts,
@@ -11,7 +11,7 @@ import {
 const UNREACHABLE_CODES = ['networkError', 'systemError'];
 
 function rethrowAsBillingError({code, message}) {
-  throw createBillingError(
+  throw new CodedError(
     UNREACHABLE_CODES.includes(code) ? 'unreachable' : 'refused',
     `StoreKit failed with ${code}: ${message}`,
   );
@@ -67,7 +67,7 @@ export function createStoreKitBilling() {
         hasPendingPurchase = true;
         return {status: 'pending'};
       default:
-        throw createBillingError(
+        throw new CodedError(
           'refused',
           `The purchase of ${productId} ended as ${outcome}`,
         );
