@@ -37,6 +37,7 @@ def test_headline_is_excluded(headline, expected_reason):
     [
         {"description": "They were last seen before the war."},
         {"description": "This story was originally published by a partner."},
+        {"description": "Experts fear that the last of them are in danger."},
         {"categories": ["Obituaries"]},
         {"url": "https://example.org/nature/live/2026/otters"},
     ],

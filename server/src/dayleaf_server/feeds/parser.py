@@ -19,11 +19,12 @@ NAMESPACES = {
     "dc": "http://purl.org/dc/elements/1.1/",
     "dcterms": "http://purl.org/dc/terms/",
 }
-# Each field's paths, in order of preference. No prefix means the item's own namespace.
+# Each field's paths, in order of preference. No prefix means the parent's namespace.
 DATE_PATHS = ("pubDate", "atom:published", "dc:date", "dcterms:issued", "atom:updated")
 DESCRIPTION_PATHS = ("description", "atom:summary", "content:encoded", "atom:content")
-AUTHOR_PATHS = ("dc:creator", "atom:author/atom:name", "author", "../atom:author/atom:name")
-LANGUAGE_PATHS = ("dc:language", "../language", "../dc:language", "../channel/dc:language")
+AUTHOR_PATHS = ("dc:creator", "atom:author/atom:name", "author")
+LANGUAGE_PATHS = ("dc:language", "language")
+XML_LANG_ATTRIBUTE = "{http://www.w3.org/XML/1998/namespace}lang"
 
 # A byte order mark or an encoding declaration, either of which overrides the HTTP charset.
 ENCODING_SIGNATURE = re.compile(rb"\xef\xbb\xbf|\xff\xfe|\xfe\xff|<\?xml[^>]*encoding")
@@ -52,7 +53,12 @@ def parse_feed(content: bytes, feed_url: str, http_charset: str | None = None) -
     if etree.QName(root).localname not in ("rss", "feed", "RDF"):
         raise FeedError(f"root element <{etree.QName(root).localname}> is not RSS, Atom or RDF")
     elements = list(root.iter("{*}item", "{*}entry"))
-    items = [item for element in elements if (item := _parse_item(element))]
+    channel = next(root.iterchildren("{*}channel"), root)
+    feed_language = _read_language(channel)
+    feed_author = _read_author(root)
+    items = [
+        item for element in elements if (item := _parse_item(element, feed_language, feed_author))
+    ]
     if len(items) < len(elements):
         skipped_count = len(elements) - len(items)
         logger.info("Skipped %d items of %s without a date, title or link", skipped_count, feed_url)
@@ -81,13 +87,14 @@ def _parse_xml(content: bytes, feed_url: str, http_charset: str | None) -> etree
     return root
 
 
-def _parse_item(item: etree._Element) -> FeedItem | None:
+def _parse_item(
+    item: etree._Element, feed_language: str | None, feed_author: str | None
+) -> FeedItem | None:
     title = _read_text(item, "title", "dc:title")
     published_at = parse_timestamp(_read_text(item, *DATE_PATHS))
     url = _read_url(item)
     if not (title and published_at and url):
         return None
-    inherited_language = item.xpath("string(ancestor-or-self::*[@xml:lang][1]/@xml:lang)")
     return FeedItem(
         url=url,
         published_at=published_at,
@@ -98,9 +105,13 @@ def _parse_item(item: etree._Element) -> FeedItem | None:
             *_read_texts(item, "dc:subject"),
             *(str(term) for term in item.xpath("atom:category/@term", namespaces=NAMESPACES)),
         ],
-        author=_read_author(item),
-        language=_read_text(item, *LANGUAGE_PATHS) or str(inherited_language) or None,
+        author=_read_author(item) or feed_author,
+        language=_read_language(item) or feed_language,
     )
+
+
+def _read_language(element: etree._Element) -> str | None:
+    return _read_text(element, *LANGUAGE_PATHS) or element.get(XML_LANG_ATTRIBUTE) or None
 
 
 def _read_author(item: etree._Element) -> str | None:

@@ -13,11 +13,14 @@ from dayleaf_server.yesterday.language import is_english
 
 MIN_HEADLINE_WORD_COUNT = 4
 MAX_HEADLINE_LENGTH = 140
+MAX_DESCRIPTION_DISTRESS_TERMS = 1
 
 HEADLINE_PATTERNS = {
     # Control characters, mis-decoded text, and markup that was escaped twice.
     "unreadable": re.compile(r"[\x00-\x1f\x7f-\x9f\ufffd]|â€|Ã[\xa0-\xbf]|&#?\w+;|</?[a-z].*>"),
-    "advertising": re.compile(r"[$£€]\s?\d|\d% off|^(the )?(\d+ )?(best|top)\b|^ad\b", re.I),
+    "advertising": re.compile(
+        r"[$£€]\s?\d|\d% off|^(the )?(\d+ )?(best|top)\b|^(ad|get|try|order)\b", re.I
+    ),
     "live blog": re.compile(r"^live\b|[-–—:|(]\s*live\b|\blive\s*(:|[!)]?$)", re.I),
     "sports result": re.compile(r"\b\d{1,3}[-–]\d{1,3}\b(?![-–])"),
     # "Ada Example, who mapped the seabed, 1931-2026"
@@ -78,6 +81,9 @@ def _find_excluded_term(story: Story) -> str | None:
         for reason, matcher in matchers.items():
             if matches := matcher.find_terms(remaining_text):
                 return f"{reason} ({matches[0]})"
+    distress_terms = set(terms.headline["distress"].find_terms(story.description))
+    if len(distress_terms) > MAX_DESCRIPTION_DISTRESS_TERMS:
+        return f"distress ({', '.join(sorted(distress_terms))})"
     url_directory = urlsplit(story.url).path.rstrip("/").rpartition("/")[0]
     if matches := terms.url_sections.find_terms(url_directory):
         return f"site section ({matches[0]})"
