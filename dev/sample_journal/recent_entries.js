@@ -1,7 +1,5 @@
 // A page is `{ink}` or `{typed}` text, with an optional `highlight` phrase, `tool`
 // and `colour`. These entries suit any season and are dated by `daysAgo`.
-export const FOLDER_NAMES = ['Morning pages', 'Travel', 'Garden', 'Kitchen'];
-
 export const RECENT_ENTRIES = [
   {
     daysAgo: 0,

@@ -5,11 +5,16 @@ import {
   parseCalendarDate,
   toCalendarDate,
 } from '../../src/utils/dates';
+import {
+  MAX_FOLDER_NAME_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '../../src/utils/validation';
 import {ANNIVERSARY_ENTRY, RECENT_ENTRIES} from './recent_entries';
 import SEASONAL_ENTRIES from './seasonal_entries.json';
 
 const WEEK_LENGTH = 7;
 const DECADE_LENGTH = 3653;
+const OVERFLOW_FOLDER_COUNT = 30;
 
 function scheduleRecentEntries(today) {
   return RECENT_ENTRIES.map(entry => ({
@@ -41,6 +46,25 @@ function scheduleYear(today) {
   ];
 }
 
+/** Titles and folder names at their limits, 30 folders, and several anniversaries. */
+function scheduleOverflow(today) {
+  return SEASONAL_ENTRIES.slice(0, OVERFLOW_FOLDER_COUNT).map(
+    (entry, index) => {
+      const text = (entry.pages[0].ink ?? entry.pages[0].typed).replace(
+        /\s+/g,
+        ' ',
+      );
+      const date = subYears(parseCalendarDate(today), Math.floor(index / 10));
+      return {
+        ...entry,
+        date: addCalendarDays(toCalendarDate(date), -(index % 10)),
+        title: text.slice(0, MAX_TITLE_LENGTH),
+        folder: text.slice(0, MAX_FOLDER_NAME_LENGTH),
+      };
+    },
+  );
+}
+
 /** Repeats the seasonal entries before the last week, until `isComplete` is true. */
 function scheduleRepeatedEntries(today, {entriesPerDay, isComplete}) {
   const entries = scheduleWeek(today);
@@ -58,7 +82,7 @@ function scheduleRepeatedEntries(today, {entriesPerDay, isComplete}) {
 
 /**
  * `size` is 'week', 'sample' (a year without repetition), 'decade' (an entry a
- * day), or a minimum number of pages, spread over at most ten years.
+ * day), 'overflow', or a minimum number of pages, spread over at most ten years.
  */
 export function createSchedule(size, today) {
   if (size === 'week') {
@@ -66,6 +90,9 @@ export function createSchedule(size, today) {
   }
   if (size === 'sample') {
     return scheduleYear(today);
+  }
+  if (size === 'overflow') {
+    return scheduleOverflow(today);
   }
   if (size === 'decade') {
     return scheduleRepeatedEntries(today, {
@@ -76,7 +103,7 @@ export function createSchedule(size, today) {
   const minPageCount = Number(size);
   if (!Number.isInteger(minPageCount) || minPageCount < 1) {
     throw new RangeError(
-      `size must be week, sample, decade or a page count: ${size}`,
+      `size must be week, sample, decade, overflow or a page count: ${size}`,
     );
   }
   return scheduleRepeatedEntries(today, {

@@ -12,8 +12,8 @@ async function isJournalUnused(session) {
 }
 
 /**
- * Fills a journal that has never been written in, before the app mounts. `size`
- * is 'week', 'sample' (a year), 'decade' or a number of pages.
+ * Fills a journal that has never been written in, before the app mounts. See
+ * createSchedule for `size`.
  */
 export async function seedSampleJournal(services, size = 'sample') {
   const pageSize = getPageSize(Dimensions.get('window').width);

@@ -10,7 +10,6 @@ import {memoiseByObject} from '../../src/ink/memoise';
 import {DAY_MS, toCalendarDate} from '../../src/utils/dates';
 import {getPromptId} from '../../src/utils/ids';
 import {createPageContent} from './page_content';
-import {FOLDER_NAMES} from './recent_entries';
 import {createSchedule} from './schedule';
 
 async function buildEntry(session, {date, prompt, title = null}, folderId) {
@@ -37,11 +36,12 @@ export async function writeSampleJournal(
   const getPageContent = memoiseByObject(page =>
     createPageContent(page, {...pageSize, sampleRate}),
   );
+  const schedule = createSchedule(size, toCalendarDate(session.time));
   const folderIds = {};
-  for (const name of FOLDER_NAMES) {
+  for (const name of new Set(schedule.flatMap(({folder}) => folder ?? []))) {
     folderIds[name] = (await createFolder(session, name)).id;
   }
-  for (const sample of createSchedule(size, toCalendarDate(session.time))) {
+  for (const sample of schedule) {
     const writingTime = new Date(`${sample.date}T${sample.time}`).getTime();
     const pastSession = {...session, time: Math.min(session.time, writingTime)};
     const entry = await buildEntry(

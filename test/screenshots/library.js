@@ -1,11 +1,94 @@
-import {captureScreen} from '../e2e/support';
+import {captureScreen, longPressElement} from '../e2e/support';
+import {
+  createFolder,
+  getEntryCell,
+  openCollection,
+  showCollections,
+  swipeLeft,
+} from '../e2e/support/library';
+
+const SAMPLE = {journal: 'sample'};
+const WEEK = {journal: 'week'};
+const TWO_SIZES = {sizes: ['smallPhone', 'tabletLandscape']};
+const LONG_NAME =
+  'Letters I meant to send, and other things I thought too late';
+
+const pressButton = (page, name) => page.getByRole('button', {name}).click();
 
 captureScreen('library_empty', {}, page =>
   page.getByText('Your first page is waiting').waitFor(),
 );
 
-const SAMPLE = {journal: 'sample'};
-
 captureScreen('library_entries', SAMPLE, page =>
   page.getByTestId('entry-cell').first().waitFor(),
 );
+
+captureScreen('library_swipe', {...WEEK, ...TWO_SIZES}, async page => {
+  await swipeLeft(page, getEntryCell(page, 'Fog on the river'), 100);
+  await page.getByRole('button', {name: 'Move to Trash'}).waitFor();
+});
+
+captureScreen('library_move', {...WEEK, ...TWO_SIZES}, async page => {
+  await longPressElement(getEntryCell(page, 'Fog on the river'));
+  await page.getByRole('menuitem', {name: 'Move to folder'}).click();
+  await page.getByRole('heading', {name: 'Move to folder'}).waitFor();
+});
+
+captureScreen(
+  'library_folders',
+  {...WEEK, sizes: ['smallPhone', 'phone']},
+  showCollections,
+);
+
+captureScreen(
+  'library_folders_editing',
+  {...WEEK, ...TWO_SIZES},
+  async page => {
+    await showCollections(page);
+    await pressButton(page, 'Edit folders');
+  },
+);
+
+captureScreen('library_folder_name', TWO_SIZES, async page => {
+  await showCollections(page);
+  await pressButton(page, 'New folder');
+  await pressButton(page, 'Create folder');
+  await page.getByText('Give the folder a name.').waitFor();
+});
+
+captureScreen('library_folder_empty', TWO_SIZES, async page => {
+  await showCollections(page);
+  await createFolder(page, LONG_NAME);
+  await pressButton(page, LONG_NAME);
+  await page.getByText('This folder is empty').waitFor();
+});
+
+captureScreen('library_long_content', {journal: 'overflow'}, page =>
+  page.getByTestId('entry-cell').first().waitFor(),
+);
+
+captureScreen(
+  'library_many_folders',
+  {journal: 'overflow', sizes: ['smallPhone']},
+  showCollections,
+);
+
+captureScreen('library_calendar', {...SAMPLE, ...TWO_SIZES}, async page => {
+  await pressButton(page, 'Calendar');
+  await page.getByRole('button', {name: 'Previous month'}).waitFor();
+});
+
+captureScreen('library_day', {...WEEK, ...TWO_SIZES}, async page => {
+  await page.getByRole('button', {name: 'has writing'}).first().click();
+  await page.getByRole('button', {name: 'New page for this day'}).waitFor();
+});
+
+captureScreen('trash_entries', SAMPLE, async page => {
+  await openCollection(page, 'Trash');
+  await page.getByText('29 days left').waitFor();
+});
+
+captureScreen('trash_empty', TWO_SIZES, async page => {
+  await openCollection(page, 'Trash');
+  await page.getByText('Trash is empty').waitFor();
+});

@@ -84,7 +84,6 @@ export const EntryList = observer(function EntryListView({width, ...props}) {
 
   return (
     <PagedFlashList
-      key={collectionId}
       store={library}
       data={items}
       renderItem={renderItem}

@@ -2,7 +2,8 @@ import {useFocusEffect} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {observer} from 'mobx-react';
-import {useCallback} from 'react';
+import {isAlive} from 'mobx-state-tree';
+import {useCallback, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SPACING} from '../../theme/tokens';
 import {Button} from '../controls/button';
@@ -36,9 +37,15 @@ export const PagedFlashList = observer(function PagedFlashListView({
   useFocusEffect(
     useCallback(() => {
       store.setVisible(true);
-      return () => store.setVisible(false);
+      return () => isAlive(store) && store.setVisible(false);
     }, [store]),
   );
+
+  const listRef = useRef(null);
+  const criteriaKey = JSON.stringify(store.loadedCriteria);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [criteriaKey]);
 
   if (store.hasFailed || data.length === 0) {
     return (
@@ -58,6 +65,7 @@ export const PagedFlashList = observer(function PagedFlashListView({
   }
   return (
     <FlashList
+      ref={listRef}
       data={data}
       tabIndex={0}
       ListHeaderComponent={header}
