@@ -1,6 +1,7 @@
 // Every local write reports its record here, in the same transaction, so that
 // sync finds it. `recordType` is 'folder', 'entry', 'page' or 'pageVersion'.
 import {upsertPendingChange} from '../repositories/pending_change_repository';
+import {clearSyncRevision} from '../repositories/sync_record_repository';
 import {
   deleteTombstone,
   upsertTombstone,
@@ -19,5 +20,7 @@ export async function trackDeletion(session, recordType, record) {
     entryId: record.entryId ?? null,
     deletedAt: session.time,
   });
+  // A page that is restored with the same revision must still count as edited.
+  await clearSyncRevision(session, recordType, record.id);
   await upsertPendingChange(session, recordType, record.id);
 }

@@ -5,6 +5,7 @@ import {getPromptId, getResponseEntryId} from '../../utils/ids';
 import {
   calendarDateSchema,
   MAX_FOLDER_NAME_LENGTH,
+  MAX_TITLE_LENGTH,
 } from '../../utils/validation';
 
 export const FOLDER_FIELDS = ['name', 'sortIndex'];
@@ -14,6 +15,10 @@ export const idSchema = z.string().min(1).max(100);
 const timeSchema = z.int();
 const bytesSchema = z.instanceof(Uint8Array);
 
+function createTextSchema(maxLength) {
+  return z.string().refine(text => [...text].length <= maxLength);
+}
+
 function createFieldTimesSchema(fields) {
   return z.object(
     Object.fromEntries(fields.map(field => [field, timeSchema.default(0)])),
@@ -22,10 +27,7 @@ function createFieldTimesSchema(fields) {
 
 export const folderSchema = z.object({
   id: idSchema,
-  name: z
-    .string()
-    .regex(/^[^\0]+$/)
-    .refine(name => [...name].length <= MAX_FOLDER_NAME_LENGTH),
+  name: createTextSchema(MAX_FOLDER_NAME_LENGTH).regex(/^[^\0]+$/),
   sortIndex: z.int(),
   createdAt: timeSchema,
   fieldTimes: createFieldTimesSchema(FOLDER_FIELDS),
@@ -39,7 +41,7 @@ export const promptSchema = z
     slot: z.int().positive(),
     text: z.string(),
     storySummary: z.string().nullable(),
-    storyAttribution: z.record(z.string(), z.string().nullable()).nullable(),
+    storyAttribution: z.looseObject({}).nullable(),
     fetchedAt: timeSchema,
   })
   .refine(
@@ -54,7 +56,7 @@ export const entrySchema = z
     date: calendarDateSchema,
     folderId: idSchema.nullable(),
     promptId: idSchema.nullable(),
-    title: z.string().nullable(),
+    title: createTextSchema(MAX_TITLE_LENGTH).nullable(),
     createdAt: timeSchema,
     updatedAt: timeSchema,
     deletedAt: timeSchema.nullable(),

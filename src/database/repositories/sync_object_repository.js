@@ -1,0 +1,83 @@
+import {refreshUploadFlags} from './sync_record_repository';
+import {updateSyncState} from './sync_state_repository';
+
+/** Returns those of `keys` that have been neither downloaded nor uploaded here. */
+export async function filterUnknownKeys(session, keys) {
+  const rows = await session.execute(
+    `SELECT value FROM json_each(?)
+     WHERE value NOT IN (SELECT key FROM syncObjects)
+       AND value NOT IN (SELECT key FROM unreadableSyncObjects)`,
+    [JSON.stringify(keys)],
+  );
+  return rows.map(row => row.value);
+}
+
+/** Notes that the cloud holds, under `key`, a state that the journal has merged. */
+export async function upsertSyncObject(session, key, {type, id, stateId}) {
+  await session.execute(
+    `INSERT OR REPLACE INTO syncObjects (key, recordType, recordId, stateId, isSuperseded)
+     VALUES (?, ?, ?, ?, 0)`,
+    [key, type, id, stateId],
+  );
+  await deleteUnreadableObject(session, key);
+  await refreshUploadFlags(session, {type, id});
+}
+
+/** Notes that the cloud no longer holds `keys`. */
+export async function deleteSyncObjects(session, keys) {
+  for (const key of keys) {
+    await deleteUnreadableObject(session, key);
+    const record = await session.getRow(
+      'DELETE FROM syncObjects WHERE key = ? RETURNING recordType AS type, recordId AS id',
+      [key],
+    );
+    if (record) {
+      await refreshUploadFlags(session, record);
+    }
+  }
+}
+
+/** Forgets what the cloud holds, so that the next pull lists it from the start. */
+export async function clearSyncObjects(session) {
+  await session.execute('DELETE FROM syncObjects');
+  await session.execute('DELETE FROM unreadableSyncObjects');
+  await session.execute('UPDATE syncRecords SET isUploaded = 0');
+  await updateSyncState(session, {cursor: null});
+}
+
+export async function listSupersededKeys(session, limit) {
+  const rows = await session.execute(
+    'SELECT key FROM syncObjects WHERE isSuperseded = 1 LIMIT ?',
+    [limit],
+  );
+  return rows.map(row => row.key);
+}
+
+export function upsertUnreadableObject(session, {key, errorCode, bytes}) {
+  return session.execute(
+    'INSERT OR REPLACE INTO unreadableSyncObjects (key, errorCode, bytes) VALUES (?, ?, ?)',
+    [key, errorCode, errorCode === 'newerVersion' ? bytes : null],
+  );
+}
+
+function deleteUnreadableObject(session, key) {
+  return session.execute('DELETE FROM unreadableSyncObjects WHERE key = ?', [
+    key,
+  ]);
+}
+
+/** Returns the keys of the objects that a newer release wrote. */
+export async function listNewerObjectKeys(session) {
+  const rows = await session.execute(
+    "SELECT key FROM unreadableSyncObjects WHERE errorCode = 'newerVersion'",
+  );
+  return rows.map(row => row.key);
+}
+
+export async function getNewerObjectBytes(session, key) {
+  const {bytes} = await session.getRow(
+    'SELECT bytes FROM unreadableSyncObjects WHERE key = ?',
+    [key],
+  );
+  return bytes;
+}

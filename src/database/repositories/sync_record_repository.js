@@ -1,0 +1,105 @@
+const HEADER_COLUMNS = `recordType AS type, recordId AS id, entryId, clock,
+  trashClock, revision, stateId, isDeleted`;
+
+function parseHeader(row) {
+  return (
+    row && {
+      ...row,
+      clock: JSON.parse(row.clock),
+      trashClock: JSON.parse(row.trashClock),
+      isDeleted: row.isDeleted === 1,
+    }
+  );
+}
+
+export async function getSyncHeader(session, {type, id}) {
+  return parseHeader(
+    await session.getRow(
+      `SELECT ${HEADER_COLUMNS} FROM syncRecords
+       WHERE recordType = ? AND recordId = ?`,
+      [type, id],
+    ),
+  );
+}
+
+/** Returns the headers of the entry's pages and earlier versions, deleted ones included. */
+export async function listChildSyncHeaders(session, entryId) {
+  const rows = await session.execute(
+    `SELECT ${HEADER_COLUMNS} FROM syncRecords WHERE entryId = ?
+     ORDER BY recordType, recordId`,
+    [entryId],
+  );
+  return rows.map(parseHeader);
+}
+
+/** Returns up to `limit` headers that the cloud lacks, all of the earliest upload phase. */
+export async function listSyncHeadersToUpload(session, limit) {
+  const rows = await session.execute(
+    `SELECT ${HEADER_COLUMNS} FROM syncRecords
+     WHERE isUploaded = 0 AND uploadPhase =
+       (SELECT min(uploadPhase) FROM syncRecords WHERE isUploaded = 0)
+     LIMIT ?`,
+    [limit],
+  );
+  return rows.map(parseHeader);
+}
+
+/** Returns the entries that have lost all their pages to deletions. */
+export async function listEmptiedEntryIds(session) {
+  const rows = await session.execute(
+    `SELECT id FROM entries
+     WHERE NOT EXISTS (SELECT 1 FROM pages WHERE entryId = entries.id)
+       AND EXISTS (SELECT 1 FROM syncRecords
+                   WHERE entryId = entries.id AND +recordType = 'page')`,
+  );
+  return rows.map(row => row.id);
+}
+
+/**
+ * Recomputes whether the cloud holds the record's current state. Only when it
+ * does are the record's other objects superseded.
+ */
+export async function refreshUploadFlags(session, {type, id}) {
+  const {stateId, isUploaded} = await session.getRow(
+    `UPDATE syncRecords SET isUploaded = EXISTS (
+       SELECT 1 FROM syncObjects
+       WHERE recordType = syncRecords.recordType
+         AND recordId = syncRecords.recordId
+         AND stateId = syncRecords.stateId)
+     WHERE recordType = ? AND recordId = ?
+     RETURNING stateId, isUploaded`,
+    [type, id],
+  );
+  await session.execute(
+    `UPDATE syncObjects SET isSuperseded = (? AND stateId <> ?)
+     WHERE recordType = ? AND recordId = ?`,
+    [isUploaded, stateId, type, id],
+  );
+}
+
+export async function upsertSyncHeader(session, header) {
+  await session.execute(
+    `INSERT OR REPLACE INTO syncRecords (recordType, recordId, entryId, clock,
+       trashClock, revision, stateId, isDeleted, uploadPhase, isUploaded)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, 0)`,
+    [
+      header.type,
+      header.id,
+      header.entryId,
+      JSON.stringify(header.clock),
+      header.trashClock && JSON.stringify(header.trashClock),
+      header.revision,
+      header.stateId,
+      Number(header.isDeleted),
+      header.uploadPhase,
+    ],
+  );
+  await refreshUploadFlags(session, header);
+}
+
+export function clearSyncRevision(session, recordType, recordId) {
+  return session.execute(
+    'UPDATE syncRecords SET revision = NULL WHERE recordType = ? AND recordId = ?',
+    [recordType, recordId],
+  );
+}

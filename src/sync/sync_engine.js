@@ -1,0 +1,114 @@
+import {
+  clearSyncObjects,
+  listNewerObjectKeys,
+} from '../database/repositories/sync_object_repository';
+import {
+  getSyncedSettings,
+  getSyncState,
+  updateSyncState,
+} from '../database/repositories/sync_state_repository';
+import {CodedError} from '../utils/coded_error';
+import {mergeRecord} from './merge_object';
+import {pullChanges, retryNewerObjects} from './pull';
+import {pushChanges} from './push';
+import {stampChangeBatch} from './stamp_changes';
+import {SETTINGS_ID} from './sync_object';
+import {createDerivedRecord} from './sync_record';
+
+const ACTOR_ID_LENGTH = 12;
+const RECOVERABLE_ERROR_CODES = ['cursorExpired', 'tokenExpired'];
+
+/**
+ * Syncs `database` and `settings`, which has `sharedSnapshot` and
+ * `mergeSharedSnapshot`, with the SyncStore `store`. Calls must not overlap.
+ */
+export function createSyncEngine({database, store, settings}) {
+  const actorId = database.createId().slice(-ACTOR_ID_LENGTH);
+  const writeSyncData = task => database.write(task, {origin: 'derived'});
+  let hasRetriedNewerObjects = false;
+
+  /** Precedes each batch of requests, since either condition can change during a run. */
+  async function checkAccess() {
+    const {isEnabled, accountId} = await database.read(getSyncState);
+    if (!isEnabled) {
+      throw new CodedError('disabled', 'Sync is turned off');
+    }
+    const currentAccountId = await store.connect();
+    if (accountId === null) {
+      await writeSyncData(session =>
+        updateSyncState(session, {accountId: currentAccountId}),
+      );
+    } else if (accountId !== currentAccountId) {
+      throw new CodedError('accountChanged', 'The cloud account has changed');
+    }
+  }
+
+  /** Settings live outside the database, so sync merges both ways with a copy inside it. */
+  async function exchangeSettings() {
+    const snapshot = await writeSyncData(async session => {
+      await mergeRecord(
+        session,
+        createDerivedRecord('settings', settings.sharedSnapshot, SETTINGS_ID),
+      );
+      return getSyncedSettings(session);
+    });
+    await settings.mergeSharedSnapshot(snapshot);
+  }
+
+  /** Short transactions let saves through while a whole journal is stamped. */
+  async function stampChanges() {
+    let hasMore = true;
+    while (hasMore) {
+      hasMore = await writeSyncData(session =>
+        stampChangeBatch(session, actorId),
+      );
+    }
+  }
+
+  async function runOnce(onProgress) {
+    const run = {database, store, actorId, checkAccess, onProgress};
+    await stampChanges();
+    if (!hasRetriedNewerObjects) {
+      await retryNewerObjects(run);
+      hasRetriedNewerObjects = true;
+    }
+    await pullChanges(run);
+    await exchangeSettings();
+    await pushChanges(run);
+    return writeSyncData(async session => {
+      await updateSyncState(session, {lastSyncAt: session.time});
+      const newerKeys = await listNewerObjectKeys(session);
+      return {lastSyncAt: session.time, hasNewerObjects: newerKeys.length > 0};
+    });
+  }
+
+  return {
+    /**
+     * Pulls, then pushes, calling `onProgress` after each transferred batch.
+     * Resolves to `{lastSyncAt, hasNewerObjects}`. Rejects with the store's
+     * errors, or with code 'disabled' or 'accountChanged'.
+     */
+    async run({onProgress = () => {}} = {}) {
+      try {
+        return await runOnce(onProgress);
+      } catch (error) {
+        if (!RECOVERABLE_ERROR_CODES.includes(error.code)) {
+          throw error;
+        }
+        if (error.code === 'cursorExpired') {
+          await writeSyncData(clearSyncObjects);
+        }
+        return runOnce(onProgress);
+      }
+    },
+
+    /** Makes the next run merge the whole journal with the account that is signed in. */
+    async acceptAccount() {
+      const accountId = await store.connect();
+      await writeSyncData(async session => {
+        await clearSyncObjects(session);
+        await updateSyncState(session, {accountId, lastSyncAt: null});
+      });
+    },
+  };
+}
