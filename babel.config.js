@@ -1,6 +1,9 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+  plugins: [
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
   // Jest runs CommonJS, where Node does not provide import().
   env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };
