@@ -8,24 +8,13 @@ import {createFiles} from '../../dev/stand_ins/files';
 import {createRecognizer} from '../../dev/stand_ins/recognizer';
 import {createSyncStore} from '../../dev/stand_ins/sync_store';
 import PromptService from '../../src/api/PromptService';
+import {createMemoryStorage} from './memory_storage';
 import {createSqliteDriver} from './sqlite_driver';
 import {textRenderer} from './text_renderer';
 
 const FONTS_DIRECTORY = path.join(__dirname, '../../assets/fonts');
 
-/** The part of AsyncStorage that the app uses. */
-export function createMemoryStorage() {
-  const valuesByKey = new Map();
-  return {
-    getItem: async key => valuesByKey.get(key) ?? null,
-    async setItem(key, value) {
-      valuesByKey.set(key, value);
-    },
-    async removeItem(key) {
-      valuesByKey.delete(key);
-    },
-  };
-}
+export {createMemoryStorage};
 
 async function rejectRequest() {
   throw new TypeError('Network request failed');
