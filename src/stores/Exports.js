@@ -1,3 +1,4 @@
+import {when} from 'mobx';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {inspectBackup} from '../export/backup/inspect_backup';
 import {restoreBackup} from '../export/backup/restore_backup';
@@ -61,11 +62,14 @@ export const Exports = types
 
     /** A shared file stays until the next launch: Android's target reads it later. */
     async function shareFile(file, mimeType, job) {
+      const {lifecycle, lock} = getRoot(self);
       let isShared = false;
       try {
-        await job.checkpoint();
         self.setProgress(job, 1);
-        const {isCancelled} = await getRoot(self).lock.runWithoutLocking(() =>
+        // The share sheet must not offer the journal over the lock screen.
+        await when(() => lifecycle.isActive && !lock.isLocked);
+        await job.checkpoint(1);
+        const {isCancelled} = await lock.runWithoutLocking(() =>
           services.share.shareFile({uri: file.uri, mimeType}).catch(cause => {
             throw new CodedError('shareFailed', 'shareFile failed', {cause});
           }),

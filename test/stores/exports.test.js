@@ -1,5 +1,6 @@
-import {getEnv} from 'mobx-state-tree';
 import {unzipSync} from 'fflate';
+import {when} from 'mobx';
+import {getEnv} from 'mobx-state-tree';
 import {createRegistry} from '../../dev/panel/registry';
 import {createFiles} from '../../dev/stand_ins/files';
 import {addEntry, createPickedFile} from '../export/journal';
@@ -132,6 +133,22 @@ test.each([
   await showScreen(store);
 
   expect(lockStates).toEqual([false]);
+});
+
+test('waits for the app to be unlocked before sharing', async () => {
+  const {root, store, services} = await launchWithEntry();
+  await root.lock.setEnabled(true);
+  root.lifecycle.setAppState('background');
+
+  const backup = store.backUp();
+  await when(() => store.progress === 1);
+  await new Promise(resolve => setTimeout(resolve, 20));
+  const lockedCallCount = services.share.shareFile.mock.calls.length;
+  root.lifecycle.setAppState('active');
+  await backup;
+
+  expect(lockedCallCount).toBe(0);
+  expect(services.share.shareFile).toHaveBeenCalledTimes(1);
 });
 
 test('a backup holds no entitlement', async () => {

@@ -14,45 +14,34 @@ function checkReference(isFound, {id}, field) {
 export async function inspectBackup({file, job}) {
   const backup = await openBackup(file);
   const promptIds = new Set();
-  const isTrashedByEntryId = new Map();
-  const summary = {
-    entryCount: 0,
-    pageCount: 0,
-    trashedEntryCount: 0,
-    folderCount: backup.rowCounts.folders,
-    versionCount: backup.rowCounts.pageVersions,
-    firstDate: null,
-    lastDate: null,
-  };
-
-  function addEntry(entry) {
-    const {id, date, promptId, deletedAt} = entry;
-    checkReference(!promptId || promptIds.has(promptId), entry, 'promptId');
-    isTrashedByEntryId.set(id, deletedAt !== null);
-    if (deletedAt !== null) {
-      summary.trashedEntryCount += 1;
-      return;
-    }
-    summary.entryCount += 1;
-    if (!summary.firstDate || date < summary.firstDate) {
-      summary.firstDate = date;
-    }
-    if (!summary.lastDate || date > summary.lastDate) {
-      summary.lastDate = date;
-    }
-  }
+  const entryIds = new Set();
+  const dates = [];
+  let trashedEntryCount = 0;
 
   await visitBackupRows({backup, job}, (table, row) => {
     if (table === 'prompts') {
       promptIds.add(row.id);
     } else if (table === 'entries') {
-      addEntry(row);
+      const {id, date, promptId, deletedAt} = row;
+      checkReference(!promptId || promptIds.has(promptId), row, 'promptId');
+      entryIds.add(id);
+      dates.push(date);
+      trashedEntryCount += deletedAt === null ? 0 : 1;
     } else if (table === 'pages' || table === 'pageVersions') {
-      checkReference(isTrashedByEntryId.has(row.entryId), row, 'entryId');
-      if (table === 'pages' && !isTrashedByEntryId.get(row.entryId)) {
-        summary.pageCount += 1;
-      }
+      checkReference(entryIds.has(row.entryId), row, 'entryId');
     }
   });
+
+  const {entries, pages, folders, pageVersions} = backup.rowCounts;
+  dates.sort();
+  const summary = {
+    entryCount: entries,
+    trashedEntryCount,
+    pageCount: pages,
+    folderCount: folders,
+    versionCount: pageVersions,
+    firstDate: dates[0],
+    lastDate: dates[dates.length - 1],
+  };
   return {...backup, summary};
 }

@@ -47,13 +47,23 @@ export async function restoreBackup(page, bytes) {
   await page.getByRole('tab', {name: 'Library'}).click();
 }
 
-/** Makes an export stop after breaking `afterCallCount` texts into lines. */
-export function stallExports(page, {afterCallCount}) {
-  return page.evaluate(maxCallCount => {
+/**
+ * Makes an export wait after breaking `afterCallCount` texts into lines.
+ * Resolves to a function that lets it continue.
+ */
+export async function stallExports(page, {afterCallCount}) {
+  const gate = await page.evaluateHandle(maxCallCount => {
     const {textRenderer} = window.dayleaf.services;
     const {breakLines} = textRenderer;
+    const resolvers = Promise.withResolvers();
     let callCount = 0;
-    textRenderer.breakLines = request =>
-      callCount++ < maxCallCount ? breakLines(request) : new Promise(() => {});
+    textRenderer.breakLines = async request => {
+      if (callCount++ >= maxCallCount) {
+        await resolvers.promise;
+      }
+      return breakLines(request);
+    };
+    return resolvers;
   }, afterCallCount);
+  return () => gate.evaluate(({resolve}) => resolve());
 }

@@ -2,16 +2,17 @@ import Archive from 'lucide-react-native/icons/archive';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import {observer} from 'mobx-react';
+import {useStores} from '../../../stores/stores_context';
 import {Button} from '../../controls/button';
 import {Row} from '../../controls/row';
 import {Section} from '../../controls/section';
-import {Sheet, useCloseSheet} from '../sheet';
+import {useCloseSheet} from '../sheet';
 import {ExportFailure} from './export_failure';
 import {JobProgress} from './job_progress';
-import {useExports} from './use_exports';
+import {JobSheet} from './job_sheet';
 
 export const BackupSheet = observer(function BackupSheet() {
-  const store = useExports();
+  const {exports: store} = useStores();
   const closeSheet = useCloseSheet();
 
   async function backUp() {
@@ -21,7 +22,7 @@ export const BackupSheet = observer(function BackupSheet() {
   }
 
   return (
-    <Sheet
+    <JobSheet
       title="Back up"
       footer={
         !store.isRunning && <Button label="Create backup" onPress={backUp} />
@@ -48,6 +49,6 @@ export const BackupSheet = observer(function BackupSheet() {
           />
         </Section>
       )}
-    </Sheet>
+    </JobSheet>
   );
 });

@@ -8,13 +8,15 @@ import {ControlRow, Row} from '../../controls/row';
 import {Section} from '../../controls/section';
 import {Text} from '../../controls/text';
 
-const COUNT_LABELS = {
-  entryCount: 'Entries',
-  pageCount: 'Pages',
-  folderCount: 'Folders',
-  trashedEntryCount: 'Entries in Trash',
-  versionCount: 'Earlier versions',
-};
+const formatNumber = count => count.toLocaleString('en-GB');
+
+function formatEntryCount({entryCount, trashedEntryCount}) {
+  return trashedEntryCount > 0
+    ? `${formatNumber(entryCount)} (${formatNumber(
+        trashedEntryCount,
+      )} in Trash)`
+    : formatNumber(entryCount);
+}
 
 function formatDateRange({firstDate, lastDate}) {
   return [...new Set([firstDate, lastDate])]
@@ -27,9 +29,13 @@ export function BackupSummary({backup: {file, createdAt, summary}}) {
   const date = formatLongDate(toCalendarDate(createdAt));
   const rows = [
     summary.firstDate && ['Written', formatDateRange(summary)],
-    ...Object.entries(COUNT_LABELS)
-      .filter(([field]) => field === 'entryCount' || summary[field] > 0)
-      .map(([field, label]) => [label, summary[field].toLocaleString('en-GB')]),
+    ['Entries', formatEntryCount(summary)],
+    ['Pages', formatNumber(summary.pageCount)],
+    ['Folders', formatNumber(summary.folderCount)],
+    summary.versionCount > 0 && [
+      'Earlier versions',
+      formatNumber(summary.versionCount),
+    ],
   ].filter(Boolean);
   return (
     <Section footer="Restoring adds to this journal and never replaces newer writing. Where a page differs, the older one is kept under Earlier versions.">

@@ -12,11 +12,11 @@ import {Button} from '../../controls/button';
 import {LoadingState, MessageState} from '../../controls/message_state';
 import {Row} from '../../controls/row';
 import {Section} from '../../controls/section';
-import {Sheet, useCloseSheet} from '../sheet';
+import {useCloseSheet} from '../sheet';
 import {ExportFailure} from './export_failure';
 import {JobProgress} from './job_progress';
+import {JobSheet} from './job_sheet';
 import {ScopePicker} from './scope_picker';
-import {useExports} from './use_exports';
 
 const FORMATS = [
   {
@@ -48,8 +48,7 @@ function useExportChoices({entryId, folderId}) {
 }
 
 const ExportOptions = observer(function ExportOptions({choices}) {
-  const {notices} = useStores();
-  const store = useExports();
+  const {exports: store, notices} = useStores();
   const closeSheet = useCloseSheet();
   const [selectedKind, setSelectedKind] = useState(null);
   const availableChoices = choices.filter(choice => choice.pageCount > 0);
@@ -110,7 +109,7 @@ const ExportOptions = observer(function ExportOptions({choices}) {
 export function ExportSheet({payload}) {
   const {data: choices, error, retry} = useExportChoices(payload ?? {});
   return (
-    <Sheet title="Export">
+    <JobSheet title="Export">
       {choices && <ExportOptions choices={choices} />}
       {error && (
         <MessageState
@@ -121,6 +120,6 @@ export function ExportSheet({payload}) {
         </MessageState>
       )}
       {!choices && !error && <LoadingState />}
-    </Sheet>
+    </JobSheet>
   );
 }

@@ -1,16 +1,17 @@
 import {observer} from 'mobx-react';
 import {useEffect, useState} from 'react';
+import {useStores} from '../../../stores/stores_context';
 import {Button} from '../../controls/button';
-import {Sheet, useCloseSheet} from '../sheet';
+import {useCloseSheet} from '../sheet';
 import {BackupSummary} from './backup_summary';
 import {JobProgress} from './job_progress';
+import {JobSheet} from './job_sheet';
 import {RestoreFailure} from './restore_failure';
 import {RestoreResult} from './restore_result';
-import {useExports} from './use_exports';
 
 /** Payload: `{file}`, a picked document. Checks it, shows it, then restores it. */
 export const RestoreSheet = observer(function RestoreSheet({payload: {file}}) {
-  const store = useExports();
+  const {exports: store} = useStores();
   const closeSheet = useCloseSheet();
   const [backup, setBackup] = useState(null);
   const [result, setResult] = useState(null);
@@ -45,8 +46,8 @@ export const RestoreSheet = observer(function RestoreSheet({payload: {file}}) {
     button = <Button label="Restore this backup" onPress={restore} />;
   }
   return (
-    <Sheet title="Restore" footer={button}>
+    <JobSheet title="Restore" footer={button}>
       {content}
-    </Sheet>
+    </JobSheet>
   );
 });
