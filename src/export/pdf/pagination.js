@@ -6,10 +6,10 @@ const DESCENDER_DEPTH = 0.3;
 
 /**
  * Divides a page that its content has extended into sheets of the page's stored
- * size. Each is `{offset, lines, strokes}`, where `offset` is the page's y at
- * the sheet's top edge.
+ * size. Each is `{offset, lines, strokes, recognisedLines}`, where `offset` is
+ * the page's y at the sheet's top edge.
  */
-export function paginate(page, {lines, strokes}) {
+export function paginate(page, {lines, strokes, recognisedLines}) {
   const lineCount = Math.max(1, getLineCount(page));
   const step = lineCount * page.lineSpacing;
   const lowestStrokeTop = strokes.reduce(
@@ -25,17 +25,24 @@ export function paginate(page, {lines, strokes}) {
       offset: index * step,
       lines: lines.slice(index * lineCount, (index + 1) * lineCount),
       strokes: [],
+      recognisedLines: [],
     }),
   );
+
+  function getSheetAt(y) {
+    const index = Math.floor((y - getBaseline(page, DESCENDER_DEPTH)) / step);
+    return sheets[Math.max(0, Math.min(sheets.length - 1, index))];
+  }
+
+  for (const line of recognisedLines) {
+    getSheetAt(line.top + line.height / 2).recognisedLines.push(line);
+  }
 
   // The margins of neighbouring sheets show the same part of the page. A stroke
   // there goes with its line, unless it is too long to fit on one sheet.
   for (const stroke of strokes) {
     const {top, bottom} = getCentreline(stroke).bounds;
-    const index = Math.floor(
-      ((top + bottom) / 2 - getBaseline(page, DESCENDER_DEPTH)) / step,
-    );
-    const nearest = sheets[Math.max(0, Math.min(sheets.length - 1, index))];
+    const nearest = getSheetAt((top + bottom) / 2);
     const fits =
       top >= nearest.offset && bottom <= nearest.offset + page.height;
     const targets = fits

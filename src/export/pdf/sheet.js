@@ -13,6 +13,7 @@ import {
   RULING_WIDTH,
 } from '../../ink/page_layout';
 import {getInkShapes, sortForDrawing} from '../../ink/shapes';
+import {drawRecognisedLines} from './recognised_text';
 
 // Strokes drawn between two checkpoints.
 const STROKE_BATCH_SIZE = 40;
@@ -82,5 +83,6 @@ export async function drawSheet(canvas, {sheet, page, paper, typesetter, job}) {
     const y = getBaseline(page, index + 1);
     await typesetter.drawLine(canvas, line, {...style, y});
   }
+  drawRecognisedLines(canvas, sheet, typesetter);
   drawFooter(canvas, {page, paper, typesetter});
 }

@@ -8,7 +8,7 @@ import {drawHeading} from './heading';
 import {createObjectWriter} from './object_writer';
 import {writeOutline} from './outline';
 import {paginate} from './pagination';
-import {drawRecognisedText} from './recognised_text';
+import {locateRecognisedLines} from './recognised_text';
 import {drawSheet, getTextColumn} from './sheet';
 import {createTypesetter} from './typesetter';
 
@@ -56,7 +56,6 @@ export async function writePdf({
       ? await drawHeading(canvas, drawing)
       : 0;
     await drawSheet(canvas, drawing);
-    drawRecognisedText(canvas, drawing);
     const sheetRef = writer.addObject({
       Type: 'Page',
       Parent: pageTreeRef,
@@ -82,7 +81,12 @@ export async function writePdf({
       page.typedText,
       getTextColumn(page),
     );
-    for (const sheet of paginate(page, {lines, strokes: page.strokes})) {
+    const sheets = paginate(page, {
+      lines,
+      strokes: page.strokes,
+      recognisedLines: locateRecognisedLines(page),
+    });
+    for (const sheet of sheets) {
       await writeSheet(visited.entry, page, sheet);
     }
   });
