@@ -43,7 +43,7 @@ export const textRenderer = {
     return texts.map(text => breakParagraph(text, layout));
   },
 
-  async renderLine({text, fontSize, colour, scale}) {
+  async renderLine({text, fontSize, colour, backgroundColour, scale}) {
     const metrics = createContext(fontSize).measureText(text);
     const baseline = Math.max(
       metrics.fontBoundingBoxAscent,
@@ -57,14 +57,19 @@ export const textRenderer = {
     const pixelHeight = Math.ceil((baseline + descent) * scale);
 
     const context = createContext(fontSize, pixelWidth, pixelHeight);
+    context.fillStyle = backgroundColour;
+    context.fillRect(0, 0, pixelWidth, pixelHeight);
     context.scale(scale, scale);
     context.direction = getDirection(text);
     context.textAlign = 'left';
     context.fillStyle = colour;
     context.fillText(text, 0, baseline);
-    const blob = await context.canvas.convertToBlob({type: 'image/png'});
+    const blob = await context.canvas.convertToBlob({
+      type: 'image/jpeg',
+      quality: 0.85,
+    });
     return {
-      png: new Uint8Array(await blob.arrayBuffer()),
+      jpeg: new Uint8Array(await blob.arrayBuffer()),
       width: pixelWidth / scale,
       height: pixelHeight / scale,
       baseline,

@@ -258,6 +258,17 @@ describe('text', () => {
     expect(readSheetLines(pdf)[0]).toContain('Привет 日本語 مرحبا 😀');
   });
 
+  test('lets dark paper show through the black background of an image', async () => {
+    const pdf = await exportPage(
+      {typedText: '日本語'},
+      {pageColour: '#23272E'},
+    );
+
+    const image = renderPage(pdf, PAGE_SIZE);
+
+    expect(getPixel(image, 85, 95)).toEqual([0x23, 0x27, 0x2e]);
+  });
+
   test('aligns a right-to-left paragraph to the right margin', async () => {
     const [sheet] = readSheets(await exportPage({typedText: 'שלום'}));
 

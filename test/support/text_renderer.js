@@ -1,6 +1,8 @@
-import {PNG} from 'pngjs';
-
 const CHARACTER_WIDTH_PER_FONT_SIZE = 0.55;
+const BLACK_PIXEL_JPEG = Buffer.from(
+  '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAAMCAgICAgMCAgIDAwMDBAYEBAQEBAgGBgUGCQgKCgkICQkKDA8MCgsOCwkJDRENDg8QEBEQCgwSExIQEw8QEBD/wAALCAABAAEBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAACf/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AKp//2Q==',
+  'base64',
+);
 
 /**
  * The `textRenderer` service without a text engine: every character has one
@@ -16,16 +18,9 @@ export const textRenderer = {
   },
 
   async renderLine({text, fontSize}) {
-    const width = Math.ceil(
-      [...text].length * fontSize * CHARACTER_WIDTH_PER_FONT_SIZE,
-    );
-    const png = PNG.sync.write(new PNG({width, height: fontSize}), {
-      colorType: 2,
-      bgColor: {red: 0, green: 0, blue: 0},
-    });
     return {
-      png: new Uint8Array(png),
-      width,
+      jpeg: new Uint8Array(BLACK_PIXEL_JPEG),
+      width: [...text].length * fontSize * CHARACTER_WIDTH_PER_FONT_SIZE,
       height: fontSize,
       baseline: fontSize,
     };

@@ -1,5 +1,5 @@
 import {colord} from 'colord';
-import {PngEmbedder} from 'pdf-lib';
+import {JpegEmbedder} from 'pdf-lib';
 import {PATH_SCALE} from '../../ink/shapes';
 import {convertPath} from './path_operators';
 
@@ -24,7 +24,7 @@ function formatColour(colour) {
 export function createCanvas(writer, height) {
   const contents = [];
   const images = {};
-  const opacities = {};
+  const graphicsStates = {};
   let operators = [`1 0 0 -1 0 ${formatNumbers(height)} cm`];
 
   /** Compresses what has been drawn, so that no one step takes long. */
@@ -67,7 +67,7 @@ export function createCanvas(writer, height) {
       for (const {path, colour, opacity} of shapes) {
         if (colour !== previous.colour || opacity !== previous.opacity) {
           const state = `Opacity${Math.round(opacity * 100)}`;
-          opacities[state] = {ca: opacity};
+          graphicsStates[state] = {ca: opacity};
           operators.push(`/${state} gs ${formatColour(colour)} rg`);
           previous = {colour, opacity};
         }
@@ -91,12 +91,15 @@ export function createCanvas(writer, height) {
       operators.push(formatText(run, style, state));
     },
 
-    async drawImage(png, {x, y, width, height: imageHeight}) {
+    async drawImage(jpeg, {x, y, width, height: imageHeight, blendMode}) {
       const name = `Image${Object.keys(images).length}`;
-      const embedder = await PngEmbedder.for(png);
+      const embedder = await JpegEmbedder.for(jpeg);
       images[name] = await embedder.embedIntoContext(writer.context);
       const matrix = [width, 0, 0, -imageHeight, x, y + imageHeight];
-      operators.push(`q ${formatNumbers(...matrix)} cm /${name} Do Q`);
+      graphicsStates[blendMode] = {BM: blendMode};
+      operators.push(
+        `q /${blendMode} gs ${formatNumbers(...matrix)} cm /${name} Do Q`,
+      );
     },
 
     /** Returns the `Contents` and `Resources` of the page dictionary. */
@@ -107,7 +110,7 @@ export function createCanvas(writer, height) {
         Resources: {
           Font: {[FONT_RESOURCE]: fontRef},
           XObject: images,
-          ExtGState: opacities,
+          ExtGState: graphicsStates,
         },
       };
     },

@@ -1,11 +1,20 @@
+import {isDarkPaper} from '../../ink/colours';
 import {getVisualOrder, isRightToLeft, markDirection} from './direction';
 
 // Pixels per point of a line that is drawn as an image.
 const IMAGE_SCALE = 3;
+// A PDF takes a JPEG as it is, whereas a transparent PNG must be decoded and
+// compressed again. The blend mode makes the JPEG's background vanish.
+const IMAGE_ON_LIGHT_PAPER = {backgroundColour: '#FFFFFF', blendMode: 'Darken'};
+const IMAGE_ON_DARK_PAPER = {backgroundColour: '#000000', blendMode: 'Lighten'};
 const PARAGRAPH_SEPARATOR = /\r\n|[\n\r\u2028\u2029]/;
 
 /** Breaks and draws text. A line is `{text, isRightToLeft}`. */
-export function createTypesetter({font, textRenderer, job}) {
+export function createTypesetter({font, textRenderer, paper, job}) {
+  const {backgroundColour, blendMode} = isDarkPaper(paper.pageColour)
+    ? IMAGE_ON_DARK_PAPER
+    : IMAGE_ON_LIGHT_PAPER;
+
   function drawInvisibleLine(canvas, line, style) {
     if (line.text !== '') {
       const run = font.encodeBlankText(getVisualOrder(line));
@@ -52,13 +61,15 @@ export function createTypesetter({font, textRenderer, job}) {
         text: markDirection(line),
         fontSize,
         colour,
+        backgroundColour,
         scale: IMAGE_SCALE,
       });
       const box = {x: getLeft(image.width), width: image.width};
-      await canvas.drawImage(image.png, {
+      await canvas.drawImage(image.jpeg, {
         ...box,
         y: y - image.baseline,
         height: image.height,
+        blendMode,
       });
       drawInvisibleLine(canvas, line, {...box, y, fontSize});
     },

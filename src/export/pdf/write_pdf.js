@@ -41,7 +41,7 @@ export async function writePdf({
   const {context} = writer;
   const font = createFont(await services.fonts.readFont(TEXT_FONT));
   const {textRenderer} = services;
-  const typesetter = createTypesetter({font, textRenderer, job});
+  const typesetter = createTypesetter({font, textRenderer, paper, job});
   const pageTreeRef = context.nextRef();
   const fontRef = context.nextRef();
   const sheetRefs = [];
