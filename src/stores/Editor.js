@@ -45,6 +45,7 @@ export const Editor = types
         entriesById.set(entryId, entry);
         self.openEntry = entry;
         self.input.reset();
+        self.toolbox.closeMenus();
         await entry.load(route, getPageSize(windowWidth));
         return entry;
       },
@@ -56,9 +57,8 @@ export const Editor = types
           self.openEntry = null;
         }
         entry.withdrawUndoOffer();
-        entry.endGesture(entry.page?.id);
         await entry.flush();
-        if (entry.saveStatus === 'failed') {
+        if (entry.hasSaveFailed) {
           notices.show(
             'Your latest writing isn’t saved yet. Free up some storage and keep Dayleaf open.',
           );
@@ -75,12 +75,17 @@ export const Editor = types
 
       /** Saves all unsaved writing. Never rejects. */
       async flush() {
-        await Promise.all([...entriesById.values()].map(entry => entry.flush()));
+        await Promise.all(
+          [...entriesById.values()].map(entry => entry.flush()),
+        );
       },
 
       start() {
         const {lifecycle} = getRoot(self);
-        addDisposer(self, reaction(() => lifecycle.isActive, self.flush));
+        addDisposer(
+          self,
+          reaction(() => lifecycle.isActive, self.flush),
+        );
         addDisposer(
           self,
           database.subscribe(({origin, entryIds}) => {

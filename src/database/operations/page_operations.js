@@ -68,7 +68,11 @@ export async function addPage(session, {entry, page, index = Infinity}) {
 export async function savePage(session, {entry, page, index}) {
   const storedPage = await getPage(session, page.id);
   if (!storedPage) {
-    return addPage(session, {entry, page: {...page, recognisedText: null}, index});
+    return addPage(session, {
+      entry,
+      page: {...page, recognisedText: null},
+      index,
+    });
   }
   await ensureEntry(session, entry);
   if (storedPage.revision !== page.revision) {

@@ -1,10 +1,90 @@
+import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
+import Trash from 'lucide-react-native/icons/trash-2';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {observer} from 'mobx-react';
+import {useEffect, useState} from 'react';
+import {Dimensions} from 'react-native';
+import {Button} from '../../components/controls/button';
+import {
+  LoadingState,
+  MessageState,
+} from '../../components/controls/message_state';
 import {Screen} from '../../components/controls/screen';
-import {ScreenHeader} from '../../components/header/screen_header';
+import {Workspace} from '../../components/editor/workspace';
+import {BackHeader} from '../../components/header/back_header';
+import {useStores} from '../../stores/stores_context';
 
-export function EditorScreen() {
+function UnavailableEntry({status, onRestore, onRetry, onLeave}) {
+  switch (status) {
+    case 'trashed':
+      return (
+        <MessageState
+          icon={Trash}
+          title="This entry is in Trash"
+          message="Restore it to read it or keep writing.">
+          <Button label="Restore" onPress={onRestore} />
+        </MessageState>
+      );
+    case 'notFound':
+      return (
+        <MessageState
+          icon={FileQuestionMark}
+          title="This entry is no longer here"
+          message="It may have been deleted on another device.">
+          <Button label="Go back" onPress={onLeave} />
+        </MessageState>
+      );
+    case 'error':
+      return (
+        <MessageState
+          icon={TriangleAlert}
+          title="This entry couldn’t be opened"
+          message="Nothing has been changed. Try again in a moment.">
+          <Button label="Retry" onPress={onRetry} />
+        </MessageState>
+      );
+    default:
+      return <LoadingState label="Opening the page" />;
+  }
+}
+
+export const EditorScreen = observer(function EditorScreenView({
+  route,
+  navigation,
+}) {
+  const {editor} = useStores();
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [openEntry, setOpenEntry] = useState(null);
+  // Compared by value: a double tap navigates twice, and must start one entry.
+  const serialisedRoute = JSON.stringify(route.params);
+
+  useEffect(() => {
+    editor.open(JSON.parse(serialisedRoute), Dimensions.get('window').width);
+    const entry = editor.openEntry;
+    setOpenEntry(entry);
+    return () => {
+      editor.close(entry);
+    };
+  }, [editor, serialisedRoute, attemptCount]);
+
+  // The screen unmounts only after its closing transition.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => editor.flush()),
+    [editor, navigation],
+  );
+
+  if (openEntry?.status === 'ready') {
+    return <Workspace key={openEntry.entryId} openEntry={openEntry} />;
+  }
   return (
     <Screen>
-      <ScreenHeader title="Editor" />
+      <BackHeader />
+      <UnavailableEntry
+        status={openEntry?.status}
+        onRestore={() => openEntry.restoreFromTrash()}
+        onRetry={() => setAttemptCount(count => count + 1)}
+        onLeave={() => navigation.goBack()}
+      />
     </Screen>
   );
-}
+});

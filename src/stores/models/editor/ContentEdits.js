@@ -29,16 +29,6 @@ export const ContentEdits = types.model('ContentEdits').actions(self => {
   }
 
   return {
-    /** Saves `getLiveStroke()` with the page until `endGesture`. */
-    beginGesture(pageId, getLiveStroke) {
-      getEditablePage(pageId)?.setLiveStrokeGetter(getLiveStroke);
-      self.scheduleGestureSave();
-    },
-
-    endGesture(pageId) {
-      self.getLoadedPage(pageId)?.setLiveStrokeGetter(null);
-    },
-
     addStroke(pageId, stroke) {
       const editedPage = getEditablePage(pageId);
       if (editedPage) {
@@ -90,10 +80,13 @@ export const ContentEdits = types.model('ContentEdits').actions(self => {
     },
 
     /** The mode is not content: it makes no revision, and a failed write loses no work. */
-    setMode(mode) {
+    async setMode(mode) {
       const {id} = self.page;
+      if (mode === self.mode) {
+        return;
+      }
       self.page.setMode(mode);
-      return database
+      await database
         .write(session => updatePageMode(session, id, mode), {
           origin: 'derived',
         })

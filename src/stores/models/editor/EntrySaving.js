@@ -14,8 +14,14 @@ export const EntrySaving = types
       'saved',
     ),
   })
+  .views(self => ({
+    get hasSaveFailed() {
+      return self.saveStatus === 'failed';
+    },
+  }))
   .actions(self => {
     const {database} = getEnv(self);
+    let getLiveStroke = () => null;
     let timer = null;
     let dueTime = Infinity;
     let lastSaveTime = -Infinity;
@@ -44,7 +50,9 @@ export const EntrySaving = types
       [...self.pagesById.values()].filter(page => page.isUnsaved);
 
     const writePage = flow(function* (page) {
-      const save = page.prepareSave();
+      const save = page.prepareSave(
+        page === self.page ? getLiveStroke() : null,
+      );
       if (!save) {
         return;
       }
@@ -63,7 +71,7 @@ export const EntrySaving = types
     return {
       /** Saves at once, or when the interval since the last save has passed. */
       scheduleSave() {
-        if (self.saveStatus === 'failed') {
+        if (self.hasSaveFailed) {
           startTimer(SAVE_INTERVAL_MS);
         } else {
           self.saveStatus = 'saving';
@@ -71,8 +79,13 @@ export const EntrySaving = types
         }
       },
 
-      /** Saves after a whole interval, so that no save delays the start of a stroke. */
-      scheduleGestureSave() {
+      /**
+       * Saves the open page with `getStroke()`, its stroke in progress, until the
+       * gesture ends. The first save waits, so that it does not delay the first ink.
+       */
+      beginGesture(getStroke) {
+        getLiveStroke = getStroke;
+        self.page.beginGesture();
         startTimer(SAVE_INTERVAL_MS);
       },
 

@@ -1,21 +1,15 @@
 import {getRoot, types} from 'mobx-state-tree';
 
+// A control reports its press shortly after the touch has ended.
+const PRESS_DELAY_MS = 200;
+
 /** What the stylus and fingers have done during this visit to the editor. */
 export const InputState = types
   .model('InputState', {
     isStylusDown: false,
-    stylusContactCount: 0,
     hasDraggedFinger: false,
   })
   .views(self => ({
-    get hasUsedStylus() {
-      return self.stylusContactCount > 0;
-    },
-
-    get isFingerDrawing() {
-      return getRoot(self).settings.drawWithFinger && !self.hasUsedStylus;
-    },
-
     get isFingerHintVisible() {
       const {drawWithFinger, hasSeenStylus, isFingerHintDismissed} =
         getRoot(self).settings;
@@ -25,25 +19,51 @@ export const InputState = types
       );
     },
   }))
-  .actions(self => ({
-    setStylusDown(isStylusDown) {
-      const {settings} = getRoot(self);
-      self.isStylusDown = isStylusDown;
-      if (isStylusDown) {
-        self.stylusContactCount += 1;
-      }
-      if (!settings.hasSeenStylus) {
-        settings.update({hasSeenStylus: true});
-      }
-    },
+  .actions(self => {
+    // The latest touch on a control. It is a palm if it overlaps a stylus stroke.
+    let controlTouch = {isPalm: false, endTime: 0};
 
-    reportFingerDrag() {
-      self.hasDraggedFinger = true;
-    },
+    function isPalmPress() {
+      const isRecent = Date.now() - controlTouch.endTime < PRESS_DELAY_MS;
+      return self.isStylusDown || (controlTouch.isPalm && isRecent);
+    }
 
-    reset() {
-      self.isStylusDown = false;
-      self.stylusContactCount = 0;
-      self.hasDraggedFinger = false;
-    },
-  }));
+    return {
+      setStylusDown(isStylusDown) {
+        const {settings} = getRoot(self);
+        self.isStylusDown = isStylusDown;
+        controlTouch.isPalm ||= controlTouch.endTime === Infinity;
+        if (!settings.hasSeenStylus) {
+          settings.update({hasSeenStylus: true});
+        }
+      },
+
+      beginControlTouch() {
+        controlTouch = {isPalm: self.isStylusDown, endTime: Infinity};
+      },
+
+      endControlTouch() {
+        controlTouch.endTime = Date.now();
+      },
+
+      isPalmPress,
+
+      reportFingerDrag() {
+        self.hasDraggedFinger = true;
+      },
+
+      /** Either answer ends the hint. */
+      setFingerDrawing(drawWithFinger) {
+        getRoot(self).settings.update({
+          drawWithFinger,
+          isFingerHintDismissed: true,
+        });
+      },
+
+      reset() {
+        self.isStylusDown = false;
+        self.hasDraggedFinger = false;
+        controlTouch = {isPalm: false, endTime: 0};
+      },
+    };
+  });

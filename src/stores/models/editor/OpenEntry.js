@@ -39,6 +39,10 @@ export const OpenEntry = types
       return !self.isStored && self.prompt !== null;
     },
 
+    get mode() {
+      return self.page.isReadOnly ? 'ink' : self.page.mode;
+    },
+
     get canDeletePage() {
       return self.pageCount > 1 || (!self.isDraft && self.page.hasContent);
     },

@@ -6,6 +6,11 @@ import {UndoableInk} from './UndoableInk';
 // Dictation leaves U+FFFC in the input while it listens; U+0000 ends a C string.
 const UNSTORED_CHARACTERS = /[\uFFFC\0]/g;
 
+let lastTextRevision = 0;
+
+/** Unique across pages, because a reloaded page keeps its id. */
+const createTextRevision = () => ++lastTextRevision;
+
 /** One page in the editor, with the environment `{settings}`. Strokes are not observable. */
 export const OpenPage = types
   .model('OpenPage', {id: types.string})
@@ -18,15 +23,15 @@ export const OpenPage = types
     mode: 'ink',
     typedText: '',
     /** Changes when `typedText` is replaced by anything but the input itself. */
-    textVersion: 0,
+    textRevision: 0,
     /** 'corrupt' or 'newerVersion' if the strokesBlob is undecodable. */
     errorCode: null,
-    hasInk: false,
+    /** As of the last finished gesture; the eraser changes the ink before that. */
+    strokeCount: 0,
     isLoaded: false,
     isDirty: false,
     wasEdited: false,
-    /** While a gesture lasts, returns its stroke so far, or null. */
-    getLiveStroke: null,
+    isGestureActive: false,
     undoableInk: new UndoableInk(),
   }))
   .views(self => ({
@@ -35,11 +40,11 @@ export const OpenPage = types
     },
 
     get hasContent() {
-      return self.hasInk || self.typedText !== '' || self.isReadOnly;
+      return self.strokeCount > 0 || self.typedText !== '' || self.isReadOnly;
     },
 
     get isUnsaved() {
-      return self.isDirty || self.getLiveStroke !== null;
+      return self.isDirty || self.isGestureActive;
     },
 
     getInk() {
@@ -59,13 +64,20 @@ export const OpenPage = types
       }
     }
 
+    function finishInkChange() {
+      self.strokeCount = self.getInk().strokeCount;
+      self.isGestureActive = false;
+      self.markChanged();
+    }
+
     return {
       load(row) {
         const {revision, width, height, lineSpacing, mode, typedText} = row;
         Object.assign(self, {revision, width, height, lineSpacing, mode});
         self.typedText = typedText;
+        self.textRevision = createTextRevision();
         self.undoableInk.load(decodeOrReport(row.strokesBlob));
-        self.hasInk = self.getInk().strokeCount > 0;
+        self.strokeCount = self.getInk().strokeCount;
         self.isLoaded = true;
       },
 
@@ -81,18 +93,17 @@ export const OpenPage = types
         changeCount += 1;
         self.isDirty = true;
         self.wasEdited = true;
-        self.hasInk = self.getInk().strokeCount > 0;
       },
 
       insertStrokes(strokes) {
         self.undoableInk.insert(strokes);
         self.lineSpacing ??= settings.lineSpacing;
-        self.markChanged();
+        finishInkChange();
       },
 
       removeStrokes(strokes) {
         self.undoableInk.remove(strokes);
-        self.markChanged();
+        finishInkChange();
       },
 
       setText(typedText) {
@@ -102,7 +113,7 @@ export const OpenPage = types
 
       replaceText(typedText) {
         self.setText(typedText);
-        self.textVersion += 1;
+        self.textRevision = createTextRevision();
       },
 
       setLineSpacing(lineSpacing) {
@@ -118,17 +129,18 @@ export const OpenPage = types
         self.revision = revision;
       },
 
-      setLiveStrokeGetter(getLiveStroke) {
-        self.getLiveStroke = getLiveStroke;
+      beginGesture() {
+        self.isGestureActive = true;
       },
 
       /**
        * Returns `{row, changeCount}` for `markSaved`, or null if nothing has
-       * changed. The row includes the stroke in progress.
+       * changed. The row includes `liveStroke`, the stroke in progress, if any.
        */
-      prepareSave() {
-        const liveStroke = self.getLiveStroke?.();
-        if (self.isReadOnly || !(self.isDirty || liveStroke)) {
+      prepareSave(liveStroke) {
+        self.isGestureActive =
+          Boolean(liveStroke) || self.getInk().strokeCount !== self.strokeCount;
+        if (self.isReadOnly || !self.isUnsaved) {
           return null;
         }
         const strokes = self.getInk().getStrokes();
@@ -148,12 +160,12 @@ export const OpenPage = types
           strokesBlob: strokes.length > 0 ? encodeStrokes(strokes) : null,
           thumbnail: createThumbnail({...content, strokes}),
         };
-        if (liveStroke) {
-          // The stroke may yet be cancelled, so the row is not the final one.
+        const save = {row, changeCount};
+        if (self.isGestureActive) {
+          // The gesture may yet be cancelled, so this row is not the final one.
           self.markChanged();
-          return {row, changeCount: changeCount - 1};
         }
-        return {row, changeCount};
+        return save;
       },
 
       markSaved(save) {

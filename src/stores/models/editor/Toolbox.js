@@ -2,7 +2,7 @@ import {getRoot, types} from 'mobx-state-tree';
 
 const COLOURED_TOOLS = ['pen', 'pencil', 'highlighter'];
 
-/** The selected tool. Each tool's width and colour are in the settings. */
+/** The selected tool and its menus. Each tool's width and colour are in the settings. */
 export const Toolbox = types
   .model('Toolbox', {
     tool: 'pen',
@@ -11,10 +11,19 @@ export const Toolbox = types
     writingTool: 'pen',
     /** The last tool that has a colour. */
     colouredTool: 'pen',
+    areOptionsOpen: false,
   })
+  .volatile(() => ({
+    /** While the radial menu is open, `{layout, highlightedItem, isHeld}`. */
+    radialMenu: null,
+  }))
   .views(self => ({
     get style() {
       return getRoot(self).settings.getToolStyle(self.tool);
+    },
+
+    get isMenuOpen() {
+      return self.areOptionsOpen || self.radialMenu !== null;
     },
 
     get colour() {
@@ -40,6 +49,25 @@ export const Toolbox = types
     selectColour(colour) {
       self.selectTool(self.colouredTool);
       getRoot(self).settings.setToolColour(self.tool, colour);
+    },
+
+    toggleOptions() {
+      self.areOptionsOpen = !self.areOptionsOpen;
+    },
+
+    /** `isHeld` is true while the long press that opened the menu lasts. */
+    openRadialMenu(layout, isHeld) {
+      self.areOptionsOpen = false;
+      self.radialMenu = {layout, isHeld, highlightedItem: null};
+    },
+
+    updateRadialMenu(changes) {
+      self.radialMenu &&= {...self.radialMenu, ...changes};
+    },
+
+    closeMenus() {
+      self.areOptionsOpen = false;
+      self.radialMenu = null;
     },
 
     /** Applies the system's 'switchEraser' or 'switchPrevious' preference. */

@@ -1,0 +1,42 @@
+import {SheetManager} from 'react-native-actions-sheet';
+import {useStores} from '../../stores/stores_context';
+import {TOOL_NAMES} from '../../utils/tool_names';
+import {TOOL_PRESETS} from '../settings/tool_settings';
+
+/** Returns the commands that choose a tool or a colour. Each returns the page to Ink mode. */
+export function useToolCommands(openEntry) {
+  const {toolbox} = useStores().editor;
+
+  function prepareToDraw() {
+    toolbox.closeMenus();
+    openEntry.setMode('ink');
+  }
+
+  function selectColour(colour) {
+    prepareToDraw();
+    toolbox.selectColour(colour);
+  }
+
+  return {
+    selectColour,
+
+    selectTool(tool) {
+      prepareToDraw();
+      toolbox.selectTool(tool);
+    },
+
+    async pickColour() {
+      prepareToDraw();
+      const colour = await SheetManager.show('colour-picker', {
+        payload: {
+          title: `${TOOL_NAMES[toolbox.colouredTool]} colour`,
+          colour: toolbox.colour,
+          presets: TOOL_PRESETS[toolbox.colouredTool],
+        },
+      });
+      if (colour) {
+        selectColour(colour);
+      }
+    },
+  };
+}

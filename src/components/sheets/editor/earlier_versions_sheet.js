@@ -1,0 +1,93 @@
+import History from 'lucide-react-native/icons/history';
+import {useCallback, useState} from 'react';
+import {listPageVersions} from '../../../database/repositories/page_version_repository';
+import {useJournalQuery} from '../../../stores/use_journal_query';
+import {RETENTION_DAYS} from '../../../utils/retention';
+import {Banner} from '../../controls/banner';
+import {Button} from '../../controls/button';
+import {MessageState} from '../../controls/message_state';
+import {Section} from '../../controls/section';
+import {QueryState} from '../../editor/query_state';
+import {VersionPreview} from '../../editor/versions/version_preview';
+import {VersionRow} from '../../editor/versions/version_row';
+import {Sheet, useCloseSheet} from '../sheet';
+
+const RETENTION_NOTE = `Pages that you delete or clear, or that change on two devices at once, are kept here for ${RETENTION_DAYS} days.`;
+
+function VersionList({entryId, onSelect}) {
+  const query = useJournalQuery(
+    useCallback(session => listPageVersions(session, entryId), [entryId]),
+  );
+  if (!query.data) {
+    return (
+      <QueryState query={query} errorTitle="Versions couldn’t be loaded" />
+    );
+  }
+  if (query.data.length === 0) {
+    return (
+      <MessageState
+        icon={History}
+        title="No earlier versions"
+        message={RETENTION_NOTE}
+      />
+    );
+  }
+  return (
+    <Section footer={RETENTION_NOTE}>
+      {query.data.map(version => (
+        <VersionRow
+          key={version.id}
+          version={version}
+          onPress={() => onSelect(version)}
+        />
+      ))}
+    </Section>
+  );
+}
+
+/** Lists the entry's earlier versions, and previews and restores one. */
+export function EarlierVersionsSheet({payload: {openEntry}}) {
+  const closeSheet = useCloseSheet();
+  const [version, setVersion] = useState(null);
+  const [restoreStatus, setRestoreStatus] = useState(null);
+
+  async function restoreVersion() {
+    setRestoreStatus('restoring');
+    if (await openEntry.restoreVersion(version)) {
+      closeSheet();
+    } else {
+      setRestoreStatus('failed');
+    }
+  }
+
+  function showList() {
+    setVersion(null);
+    setRestoreStatus(null);
+  }
+
+  const footer = version && (
+    <>
+      {restoreStatus === 'failed' && (
+        <Banner
+          isError
+          message="This version couldn’t be restored. Storage may be full."
+        />
+      )}
+      <Button
+        label="Restore"
+        isBusy={restoreStatus === 'restoring'}
+        onPress={restoreVersion}
+      />
+      <Button label="All versions" variant="secondary" onPress={showList} />
+    </>
+  );
+  return (
+    <Sheet title="Earlier versions" footer={footer}>
+      {version ? (
+        <VersionPreview version={version} />
+      ) : (
+        <VersionList entryId={openEntry.entryId} onSelect={setVersion} />
+      )}
+    </Sheet>
+  );
+}
