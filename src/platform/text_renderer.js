@@ -3,15 +3,16 @@ import {NativeModules, processColor} from 'react-native';
 
 /** Literata with the system's fallback fonts, shaping and direction. */
 export const textRenderer = {
-  async renderLine({text, fontSize, colour, scale}) {
+  async renderLine({text, fontSize, colour, backgroundColour, scale}) {
     const {base64, width, height, baseline} =
       await NativeModules.DayleafTextRenderer.renderLine(
         text,
         fontSize,
         processColor(colour),
+        processColor(backgroundColour),
         scale,
       );
-    return {png: toByteArray(base64), width, height, baseline};
+    return {jpeg: toByteArray(base64), width, height, baseline};
   },
 
   /** Wraps each paragraph as a text input does. Lines keep trailing spaces. */

@@ -1,10 +1,16 @@
 import {loadPlatform} from './support/load_platform';
 
-const LINE = {text: '日本語', fontSize: 17, colour: '#22304A', scale: 4};
+const LINE = {
+  text: '日本語',
+  fontSize: 17,
+  colour: '#22304A',
+  backgroundColour: '#FFFFFF',
+  scale: 4,
+};
 
 function loadTextRenderer(os) {
   const renderLine = jest.fn(async () => ({
-    base64: 'iVBORw==',
+    base64: '/9j/',
     width: 51,
     height: 26,
     baseline: 20,
@@ -15,7 +21,7 @@ function loadTextRenderer(os) {
 
 test('returns the image as bytes, with its metrics', async () => {
   expect(await loadTextRenderer('ios').textRenderer.renderLine(LINE)).toEqual({
-    png: Uint8Array.of(0x89, 0x50, 0x4e, 0x47),
+    jpeg: Uint8Array.of(0xff, 0xd8, 0xff),
     width: 51,
     height: 26,
     baseline: 20,
@@ -23,12 +29,12 @@ test('returns the image as bytes, with its metrics', async () => {
 });
 
 test.each([
-  {os: 'ios', expectedColour: 0xff22304a},
-  {os: 'android', expectedColour: 0xff22304a | 0},
-])('passes the colour as $os reads it', async ({os, expectedColour}) => {
+  {os: 'ios', expectedColours: [0xff22304a, 0xffffffff]},
+  {os: 'android', expectedColours: [0xff22304a | 0, -1]},
+])('passes the colours as $os reads it', async ({os, expectedColours}) => {
   const {renderLine, textRenderer} = loadTextRenderer(os);
 
   await textRenderer.renderLine(LINE);
 
-  expect(renderLine).toHaveBeenCalledWith('日本語', 17, expectedColour, 4);
+  expect(renderLine).toHaveBeenCalledWith('日本語', 17, ...expectedColours, 4);
 });
