@@ -4,6 +4,7 @@ import {advanceEntryTime} from '../repositories/entry_repository';
 import {
   deletePageRow,
   getPage,
+  getPageMetadata,
   hasStrokesBlob,
   listPageHeaders,
   upsertPage,
@@ -66,7 +67,7 @@ export async function addPage(session, {entry, page, index = Infinity}) {
  * version. If the page or `entry` is not stored, it is inserted at `index`.
  */
 export async function savePage(session, {entry, page, index}) {
-  const storedPage = await getPage(session, page.id);
+  const storedPage = await getPageMetadata(session, page.id);
   if (!storedPage) {
     return addPage(session, {
       entry,
@@ -76,7 +77,7 @@ export async function savePage(session, {entry, page, index}) {
   }
   await ensureEntry(session, entry);
   if (storedPage.revision !== page.revision) {
-    await keepPageVersion(session, storedPage, 'conflict');
+    await keepPageVersion(session, await getPage(session, page.id), 'conflict');
   }
   const {height, lineSpacing, mode, thumbnail, typedText, strokesBlob} = page;
   const hasSameInk = await hasStrokesBlob(session, page.id, strokesBlob);

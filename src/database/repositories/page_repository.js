@@ -28,6 +28,16 @@ export function getPage(session, pageId) {
   return session.getRow('SELECT * FROM pages WHERE id = ?', [pageId]);
 }
 
+/** Returns what a save keeps of a page, without reading its blobs. */
+export function getPageMetadata(session, pageId) {
+  return session.getRow(
+    `SELECT id, entryId, position, positionUpdatedAt, revision, updatedAt, width,
+       recognisedText
+     FROM pages WHERE id = ?`,
+    [pageId],
+  );
+}
+
 /** Returns the entry's pages in order, without content; `index` counts from 1. */
 export async function listPageHeaders(session, entryId) {
   const rows = await session.execute(

@@ -1,4 +1,5 @@
 import {flow, getEnv, types} from 'mobx-state-tree';
+import {buildPage} from '../../../database/operations/page_operations';
 import {getEntry} from '../../../database/repositories/entry_repository';
 import {
   getPage,
@@ -80,9 +81,11 @@ export const EntryPages = types
         );
       },
 
-      showDraftPage(row) {
-        self.adoptRow(row);
-        self.pageIds = [row.id];
+      /** Gives an entry without pages an empty one, which its first save stores. */
+      showDraftPage({width, height}) {
+        const id = database.createId();
+        self.adoptRow(buildPage({id, width, height}));
+        self.pageIds = [id];
         self.showPage(0);
       },
 
@@ -127,15 +130,14 @@ export const EntryPages = types
       },
 
       /**
-       * Reads the entry and its page order again, and opens `pageId` or, if that
-       * is gone, the page now at the same index. Returns the stored entry. If
-       * there is none, or it has no page, the pages in memory stay as they are.
+       * Reads the entry and its page order again, and returns the stored entry.
+       * Opens `pageId`, by default the open page, or else the page at its index.
        */
-      reloadPages: flow(function* (entryId, pageId = self.page?.id) {
+      reloadPages: flow(function* (entryId, pageId) {
         const {entry, headers, row} = yield database.read(async session => {
           const rows = await listPageHeaders(session, entryId);
           const header =
-            rows.find(({id}) => id === pageId) ??
+            rows.find(({id}) => id === (pageId ?? self.page?.id)) ??
             rows[Math.min(self.pageIndex, rows.length - 1)];
           return {
             entry: await getEntry(session, entryId),
@@ -143,11 +145,17 @@ export const EntryPages = types
             row: header && (await getPage(session, header.id)),
           };
         });
-        if (entry && row) {
-          reconcilePages(headers);
+        reconcilePages(headers);
+        if (row) {
           self.adoptRow(row);
-          const openId = self.getLoadedPage(pageId) ? pageId : row.id;
+        }
+        const openId = [pageId ?? self.page?.id, row?.id, self.pageIds[0]].find(
+          self.getLoadedPage,
+        );
+        if (openId) {
           self.showPage(self.pageIds.indexOf(openId));
+        } else if (self.page) {
+          self.showDraftPage(self.page);
         }
         return entry;
       }),

@@ -4,7 +4,6 @@ import {
   buildResponseEntry,
   updateEntry,
 } from '../../../database/operations/entry_operations';
-import {buildPage} from '../../../database/operations/page_operations';
 import {
   restoreEntry,
   trashEntry,
@@ -86,7 +85,7 @@ export const OpenEntry = types
       self.entry ??= newEntry
         ? buildJournalEntry({id: self.entryId, ...newEntry})
         : buildResponseEntry(self.prompt);
-      self.showDraftPage(buildPage({id: database.createId(), ...pageSize}));
+      self.showDraftPage(pageSize);
       self.status = self.entry.deletedAt ? 'trashed' : 'ready';
       if (newEntry) {
         self.page.markChanged();
