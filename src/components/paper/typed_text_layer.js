@@ -89,6 +89,10 @@ function PageTextInput({
           setCaretIndex(nativeEvent.selection.end)
         }
         onChangeText={nextText => {
+          // Not every insertion is followed by a selection event.
+          setCaretIndex(index =>
+            index === text.length ? nextText.length : index,
+          );
           setText(nextText);
           onChangeText(nextText);
         }}
