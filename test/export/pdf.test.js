@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {writeText} from '../../dev/handwriting/handwriting';
 import {createFolder} from '../../src/database/operations/folder_operations';
 import {trashEntry} from '../../src/database/operations/trash_operations';
@@ -256,6 +257,27 @@ describe('text', () => {
 
     expect(countImages(pdf)).toBe(1);
     expect(readSheetLines(pdf)[0]).toContain('Привет 日本語 مرحبا 😀');
+  });
+
+  test.each(['नमस्ते', 'สวัสดี', '안녕', 'ខ្មែរ', 'a\tb', 'co\u00ADoperate'])(
+    'leaves the shaping of %j to the system',
+    async typedText => {
+      expect(countImages(await exportPage({typedText}))).toBe(1);
+    },
+  );
+
+  test('writes a valid PDF for any text', async () => {
+    const {database} = await openJournal();
+    const texts = ['binary', 'grapheme', 'binary-ascii'].flatMap(unit =>
+      fc.sample(fc.string({unit}), {seed: 7, numRuns: 30}),
+    );
+    for (const text of texts) {
+      await addEntry(database, {pages: [{typedText: text}]});
+    }
+
+    const pdf = await collectOutput(writePdf, {database});
+
+    expect(readBookmarks(pdf)).toHaveLength(texts.length);
   });
 
   test('lets dark paper show through the black background of an image', async () => {

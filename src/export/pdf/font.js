@@ -7,6 +7,8 @@ const GLYPH_UNITS = 1000;
 const MAX_CMAP_BLOCK_LENGTH = 100;
 const NONSYMBOLIC_SERIF_FLAGS = 34;
 const SUBSET_TAG = 'DAYLEF';
+// Soft hyphens, joiners and direction marks, which only the system interprets.
+const FORMAT_CHARACTER = /\p{Cf}/u;
 
 const formatHex = value => value.toString(16).padStart(4, '0');
 
@@ -79,12 +81,14 @@ export function createFont(fontBytes) {
   }
 
   function shapeWord(word) {
+    const isCovered = [...word].every(character =>
+      font.hasGlyphForCodePoint(character.codePointAt(0)),
+    );
+    if (!isCovered || FORMAT_CHARACTER.test(word)) {
+      return null;
+    }
     const {glyphs, positions, advanceWidth} = font.layout(word);
-    const isMissing = glyphs.some(glyph => glyph.id === 0);
-    if (
-      isMissing ||
-      positions.some(({xOffset, yOffset}) => xOffset || yOffset)
-    ) {
+    if (positions.some(({xOffset, yOffset}) => xOffset || yOffset)) {
       return null;
     }
     const operands = glyphs.map((glyph, index) => {

@@ -9,13 +9,17 @@ const DESCENDER_DEPTH = 0.3;
  * size. Each is `{offset, lines, strokes, recognisedLines}`, where `offset` is
  * the page's y at the sheet's top edge.
  */
-export function paginate(page, {lines, strokes, recognisedLines}) {
+export async function paginate(page, {lines, strokes, recognisedLines}, job) {
   const lineCount = Math.max(1, getLineCount(page));
   const step = lineCount * page.lineSpacing;
-  const lowestStrokeTop = strokes.reduce(
-    (lowest, stroke) => Math.max(lowest, getCentreline(stroke).bounds.top),
-    0,
-  );
+  let lowestStrokeTop = 0;
+  for (const stroke of strokes) {
+    await job.checkpoint();
+    lowestStrokeTop = Math.max(
+      lowestStrokeTop,
+      getCentreline(stroke).bounds.top,
+    );
+  }
   const extension =
     getPageHeight(page, {textLineCount: lines.length, lowestStrokeTop}) -
     page.height;

@@ -16,7 +16,7 @@ import {getInkShapes, sortForDrawing} from '../../ink/shapes';
 import {drawRecognisedLines} from './recognised_text';
 
 // Strokes drawn between two checkpoints.
-const STROKE_BATCH_SIZE = 40;
+const STROKE_BATCH_SIZE = 20;
 const UNREADABLE_INK_NOTE = 'The handwriting on this page couldn’t be read.';
 
 /** Returns the column and font size of the page's typed text. */

@@ -81,12 +81,10 @@ export async function writePdf({
       page.typedText,
       getTextColumn(page),
     );
-    const sheets = paginate(page, {
-      lines,
-      strokes: page.strokes,
-      recognisedLines: locateRecognisedLines(page),
-    });
-    for (const sheet of sheets) {
+    await job.checkpoint();
+    const recognisedLines = locateRecognisedLines(page);
+    const content = {lines, strokes: page.strokes, recognisedLines};
+    for (const sheet of await paginate(page, content, job)) {
       await writeSheet(visited.entry, page, sheet);
     }
   });
