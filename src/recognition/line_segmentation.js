@@ -6,15 +6,15 @@ import {selectLegibleStrokes} from './legible_strokes';
 const MIN_LETTER_HEIGHT = 6;
 const LETTER_HEIGHT_QUANTILE = 0.7;
 // A lower stroke is a mark, such as a dot, a bar or an accent.
-const MIN_LETTER_FRACTION = 0.4;
+const MIN_LETTER_FRACTION = 0.5;
 // A taller stroke, if also over MIN_DRAWING_HEIGHT points, is a drawing.
 const MAX_LETTER_MULTIPLE = 4;
 const MIN_DRAWING_HEIGHT = 72;
-const MAX_CENTRE_OFFSET = 0.9;
+const MAX_CENTRE_OFFSET = 1;
 const MAX_WORD_GAP = 5;
 const MAX_MARK_DISTANCE = 2;
 // How far each letter moves its line's centre, which lets a line slope.
-const CENTRE_SMOOTHING = 0.35;
+const CENTRE_SMOOTHING = 0.3;
 const STROKE_INTERVAL_MS = 100;
 
 function getBounds(boxes) {

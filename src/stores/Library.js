@@ -8,7 +8,7 @@ import {
 } from '../database/operations/folder_operations';
 import {
   emptyTrash,
-  purgeEntry,
+  purgeTrashedEntry,
   restoreEntry,
   trashEntry,
 } from '../database/operations/trash_operations';
@@ -77,7 +77,7 @@ export const Library = EntryList.named('Library').actions(self => {
     // Dismissing the notice withdraws an Undo that could no longer restore anything.
     purgeEntry: entryId =>
       commitEdit(
-        session => purgeEntry(session, entryId),
+        session => purgeTrashedEntry(session, entryId),
         (_, notices) => notices.dismiss(),
       ),
 

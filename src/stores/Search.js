@@ -6,6 +6,19 @@ import {PagedList} from './models/PagedList';
 
 export const MAX_QUERY_LENGTH = 200;
 
+const listPages = entries => entries.flatMap(entry => entry.pages);
+
+/** A page that stays in the results keeps its thumbnail object, so it is not drawn again. */
+function reuseThumbnails(entries, shownEntries) {
+  const shownPages = new Map(listPages(shownEntries).map(page => [page.id, page]));
+  for (const page of listPages(entries)) {
+    const shownPage = shownPages.get(page.id);
+    if (shownPage?.revision === page.revision) {
+      page.thumbnail = shownPage.thumbnail;
+    }
+  }
+}
+
 /** Search as you type. Keystrokes that arrive during a read share the next one. */
 export const Search = PagedList.named('Search')
   .props({
@@ -47,9 +60,13 @@ export const Search = PagedList.named('Search')
       return self.clearFilters();
     },
 
-    readEntries(session, {criteria, lastEntry, limit}) {
-      return criteria.foldedQuery
-        ? searchEntries(session, {...criteria, lastEntry, limit})
-        : [];
+    async readEntries(session, {criteria, lastEntry, limit}) {
+      if (!criteria.foldedQuery) {
+        return [];
+      }
+      const shownEntries = self.entries;
+      const entries = await searchEntries(session, {...criteria, lastEntry, limit});
+      reuseThumbnails(entries, shownEntries);
+      return entries;
     },
   }));

@@ -26,7 +26,11 @@ export function EntryLocation({entry, detail, hasIcon = true}) {
         style={styles.locationName}>
         {name}
       </Text>
-      <Text variant="caption" tone="textSecondary">
+      <Text
+        variant="caption"
+        tone="textSecondary"
+        numberOfLines={1}
+        style={styles.locationDetail}>
         · {detail}
       </Text>
     </View>
@@ -95,4 +99,5 @@ const styles = StyleSheet.create({
   tileText: {gap: 1, paddingTop: 10},
   location: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   locationName: {flexShrink: 1},
+  locationDetail: {flexShrink: 0, maxWidth: '75%'},
 });

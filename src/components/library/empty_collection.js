@@ -15,7 +15,7 @@ export function EmptyCollection({collectionId, onNewPage}) {
         <MessageState
           illustration={<FirstPageIllustration />}
           title="Your first page is waiting"
-          message="Write by hand or type. What you write stays with you.">
+          message={'Write by hand or type.\nWhat you write stays with you.'}>
           <Button label="New page" icon={SquarePen} onPress={onNewPage} />
         </MessageState>
       );

@@ -1,6 +1,6 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {ScrollView, View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {listAnniversaryEntries} from '../../database/queries/library_queries';
 import {useJournalQuery} from '../../stores/use_journal_query';
 import {createStylesHook} from '../../theme/theme';
@@ -54,19 +54,9 @@ export function OnThisDay({today, margin}) {
     );
   }
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={rowStyle}>
-      {entries.map(entry => (
-        <AnniversaryCard
-          key={entry.id}
-          entry={entry}
-          today={today}
-          style={styles.narrow}
-        />
-      ))}
-    </ScrollView>
+    <FlatList horizontal data={entries} initialNumToRender={4} windowSize={3}
+ renderItem={({item}) => <AnniversaryCard entry={item} today={today} style={styles.narrow} />}
+ showsHorizontalScrollIndicator={false} contentContainerStyle={rowStyle} />
   );
 }
 

@@ -77,13 +77,20 @@ export function SwipeToTrash({entryId, openRowRef, onTrash, style, children}) {
     setSwipedEntryId(entryId);
   }
 
+  async function trashEntry() {
+    await onTrash();
+    // Undo may bring the entry back to this same row.
+    swipeableRef.current?.reset();
+    setSwipedEntryId(null);
+  }
+
   const renderAction = (_, translation) => (
     <View style={styles.action}>
       {isSwiped && (
         <TrashAction
           translation={translation}
           onFullSwipeChange={handleFullSwipeChange}
-          onPress={onTrash}
+          onPress={trashEntry}
         />
       )}
     </View>
@@ -95,7 +102,7 @@ export function SwipeToTrash({entryId, openRowRef, onTrash, style, children}) {
       enableTrackpadTwoFingerGesture
       renderRightActions={renderAction}
       onSwipeableOpenStartDrag={handleSwipeStart}
-      onSwipeableWillOpen={() => isFullSwipeRef.current && onTrash()}
+      onSwipeableWillOpen={() => isFullSwipeRef.current && trashEntry()}
       onSwipeableClose={() => setSwipedEntryId(null)}
       childrenContainerStyle={style}>
       {children}

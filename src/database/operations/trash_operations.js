@@ -1,6 +1,7 @@
 import {RETENTION_MS} from '../../utils/retention';
 import {
   deleteEntryRow,
+  getEntry,
   listEntryIdsTrashedBy,
 } from '../repositories/entry_repository';
 import {listPageHeaders} from '../repositories/page_repository';
@@ -30,6 +31,14 @@ export async function purgeEntry(session, entryId) {
   }
   await deleteEntryRow(session, entryId);
   await trackDeletion(session, 'entry', {id: entryId});
+}
+
+/** Does nothing if the entry has left Trash, as sync can cause during the confirmation. */
+export async function purgeTrashedEntry(session, entryId) {
+  const entry = await getEntry(session, entryId);
+  if (entry && entry.deletedAt !== null) {
+    await purgeEntry(session, entryId);
+  }
 }
 
 async function purgeEntriesTrashedBy(session, latestTime) {

@@ -72,7 +72,8 @@ function listMatchingPages(session, pattern, entryIds) {
                  WHERE pageId = pages.id AND ${TEXT_MATCHES}) AS isMatch
        FROM pages WHERE entryId IN (SELECT value FROM json_each(?))
      )
-     SELECT id, candidates.entryId, pageNumber, thumbnail, typedText, recognisedText
+     SELECT id, candidates.entryId, pageNumber, revision, thumbnail, typedText,
+       recognisedText
      FROM candidates CROSS JOIN pages USING (id)
      WHERE isMatch OR (pageNumber = 1 AND candidates.entryId NOT IN
        (SELECT entryId FROM candidates WHERE isMatch))

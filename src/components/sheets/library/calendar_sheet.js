@@ -1,15 +1,24 @@
 import {observer} from 'mobx-react';
 import {useStores} from '../../../stores/stores_context';
+import {chooseDayEntry} from '../../library/choose_day_entry';
 import {MonthCalendar} from '../../library/month_calendar';
 import {Sheet, useCloseSheet} from '../sheet';
 
-/** Resolves to the selected calendar date. */
+/** Resolves as chooseDayEntry does. Cancelling a day's list returns to the calendar. */
 export const CalendarSheet = observer(function CalendarSheetView() {
-  const {lifecycle} = useStores();
+  const stores = useStores();
   const closeSheet = useCloseSheet();
+
+  async function selectDate(date) {
+    const choice = await chooseDayEntry(stores, date);
+    if (choice) {
+      closeSheet(choice);
+    }
+  }
+
   return (
     <Sheet title="Calendar">
-      <MonthCalendar today={lifecycle.today} onSelectDate={closeSheet} />
+      <MonthCalendar today={stores.lifecycle.today} onSelectDate={selectDate} />
     </Sheet>
   );
 });

@@ -5,7 +5,7 @@ import {EntryCard} from '../../cells/entry_card';
 import {Button} from '../../controls/button';
 import {Sheet, useCloseSheet} from '../sheet';
 
-/** Payload: `{date, entries}`. Resolves to `{entryId}` or `{isNew: true}`. */
+/** Payload: `{date, entries}`. Resolves to `{entryId}` or `{date}` for a new entry. */
 export function DayEntriesSheet({payload}) {
   const {today} = useStores().lifecycle;
   const closeSheet = useCloseSheet();
@@ -14,7 +14,7 @@ export function DayEntriesSheet({payload}) {
       label="New page for this day"
       icon={SquarePen}
       variant="secondary"
-      onPress={() => closeSheet({isNew: true})}
+      onPress={() => closeSheet({date: payload.date})}
     />
   );
   return (
