@@ -32,3 +32,22 @@ export async function insertPrompt(session, prompt) {
       prompt.storyAttribution && JSON.stringify(prompt.storyAttribution),
   });
 }
+
+/** Returns whether the server's whole set for `date` is stored. */
+export async function hasPromptSet(session, {source, date}) {
+  const row = await session.getRow(
+    'SELECT 1 FROM promptSets WHERE source = ? AND date = ?',
+    [source, date],
+  );
+  return row !== null;
+}
+
+export async function insertPromptSet(session, {source, date, prompts}) {
+  for (const prompt of prompts) {
+    await insertPrompt(session, {...prompt, fetchedAt: session.time});
+  }
+  await session.execute(
+    'INSERT OR IGNORE INTO promptSets (source, date) VALUES (?, ?)',
+    [source, date],
+  );
+}

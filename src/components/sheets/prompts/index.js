@@ -1,1 +1,3 @@
-export const PROMPTS_SHEETS = {};
+import {PromptDateSheet} from './prompt_date_sheet';
+
+export const PROMPTS_SHEETS = {'prompt-date': PromptDateSheet};

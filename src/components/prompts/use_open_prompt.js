@@ -1,0 +1,40 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef} from 'react';
+import {SheetManager} from 'react-native-actions-sheet';
+import {useStores} from '../../stores/stores_context';
+
+const RESTORE_CONFIRMATION = {
+  title: 'Your response is in Trash',
+  message:
+    'Restore it to carry on writing. To start afresh, delete it forever from Trash first.',
+  confirmLabel: 'Restore',
+};
+
+/** Returns `openPrompt(prompt, status)`, which leads to the editor, the Paywall or Restore. */
+export function useOpenPrompt() {
+  const {library} = useStores();
+  const navigation = useNavigation();
+  const isRestoringRef = useRef(false);
+
+  async function offerRestore({entryId}) {
+    isRestoringRef.current = true;
+    const isRestored =
+      (await SheetManager.show('confirmation', {
+        payload: RESTORE_CONFIRMATION,
+      })) && (await library.restoreEntry(entryId));
+    isRestoringRef.current = false;
+    return isRestored;
+  }
+
+  return async function openPrompt({id: promptId, response}, status) {
+    // The second tap of a double tap arrives before the next screen covers this one.
+    if (!navigation.isFocused() || isRestoringRef.current) {
+      return;
+    }
+    if (status === 'locked') {
+      navigation.navigate('Paywall', {promptId});
+    } else if (status !== 'trashed' || (await offerRestore(response))) {
+      navigation.navigate('Editor', {promptId});
+    }
+  };
+}
