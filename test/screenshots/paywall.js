@@ -1,0 +1,58 @@
+import {captureScreen} from '../e2e/support';
+import {openTab, pressButton} from '../e2e/support/prompts';
+
+const PHONE_AND_TABLET = {sizes: ['smallPhone', 'phone', 'tabletLandscape']};
+
+async function openPaywall(page) {
+  await openTab(page, 'Settings');
+  await pressButton(page, 'See plans');
+  await page.getByText('A good question').waitFor();
+}
+
+captureScreen('paywall', {}, openPaywall);
+
+for (const [purchase, message] of [
+  ['cancelled', 'You haven’t been charged'],
+  ['pending', 'Prompts unlock as soon as'],
+  ['refused', 'The store couldn’t complete that'],
+]) {
+  const options = {...PHONE_AND_TABLET, purchase};
+  captureScreen(`paywall_${purchase}`, options, async page => {
+    await openPaywall(page);
+    await pressButton(page, 'Buy annual plan');
+    await page.getByText(message).waitFor();
+  });
+}
+
+captureScreen('paywall_nothing_to_restore', PHONE_AND_TABLET, async page => {
+  await openPaywall(page);
+  await pressButton(page, 'Restore purchases');
+  await page.getByText('No active subscription').waitFor();
+});
+
+captureScreen(
+  'paywall_unreachable',
+  {...PHONE_AND_TABLET, billing: 'unreachable'},
+  async page => {
+    await openPaywall(page);
+    await page.getByRole('button', {name: 'Try again'}).waitFor();
+  },
+);
+
+for (const name of ['Terms', 'Privacy']) {
+  captureScreen(`legal_${name.toLowerCase()}`, {}, async page => {
+    await openPaywall(page);
+    await page.getByRole('link', {name, exact: true}).click();
+    await page.getByRole('button', {name: 'Back'}).waitFor();
+  });
+}
+
+for (const entitlement of ['none', 'active', 'pending', 'expired']) {
+  const options = {sizes: ['phone', 'tablet'], entitlement};
+  captureScreen(`subscription_${entitlement}`, options, async page => {
+    await openTab(page, 'Settings');
+    await page
+      .getByText('Dayleaf Plus')
+      .evaluate(element => element.scrollIntoView({block: 'center'}));
+  });
+}
