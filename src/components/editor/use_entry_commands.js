@@ -5,7 +5,7 @@ import {useStores} from '../../stores/stores_context';
 
 /** Returns the commands of the editor's header that go beyond the store. */
 export function useEntryCommands(openEntry) {
-  const {editor, notices} = useStores();
+  const {editor, library} = useStores();
   const navigation = useNavigation();
   const {entryId} = openEntry;
 
@@ -31,12 +31,9 @@ export function useEntryCommands(openEntry) {
     },
 
     async moveToTrash() {
-      if (await openEntry.moveToTrash()) {
+      await openEntry.flush();
+      if (await library.trashEntry(entryId)) {
         navigation.goBack();
-        notices.show('Moved to Trash', {
-          label: 'Undo',
-          onPress: openEntry.restoreFromTrash,
-        });
       }
     },
   };

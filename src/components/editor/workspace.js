@@ -126,7 +126,7 @@ const useStyles = createStylesHook(colours => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingTop: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     pointerEvents: 'box-none',
   },
   spacer: {flexGrow: 1},

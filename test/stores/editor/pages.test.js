@@ -27,6 +27,27 @@ test('adds a page after the open one and opens it', async () => {
   expect(openEntry.pageIndex).toBe(1);
 });
 
+test('typing straight after Add page goes to the new page', async () => {
+  const openEntry = await context.openTextPages('one');
+  openEntry.addPage();
+  typeText(openEntry, 'two');
+  await openEntry.flush();
+  expect(await context.readTexts()).toEqual(['one', 'two']);
+});
+
+test('pages added on a full disk are stored in their order', async () => {
+  const openEntry = await context.openTextPages('one', 'four');
+  context.registry.setState('disk', 'full');
+  for (const text of ['three', 'two']) {
+    await openEntry.goToPage(0);
+    await openEntry.addPage();
+    typeText(openEntry, text);
+  }
+  context.registry.setState('disk', 'available');
+  await openEntry.flush();
+  expect(await context.readTexts()).toEqual(['one', 'two', 'three', 'four']);
+});
+
 test('deleting a page opens the next, which takes its number', async () => {
   const openEntry = await context.openTextPages('one', 'two', 'three');
   await openEntry.deletePage();

@@ -36,7 +36,9 @@ function DraggedPage({page, layout, origin, translation}) {
     ],
   }));
   return (
-    <Animated.View style={[styles.draggedPage, dragStyle]}>
+    <Animated.View
+      testID="dragged-page"
+      style={[styles.draggedPage, dragStyle]}>
       <FramedThumbnail page={page} layout={layout} />
     </Animated.View>
   );

@@ -72,7 +72,7 @@ const useStyles = createStylesHook(() => ({
     alignItems: 'stretch',
     borderRadius: RADII.sheet,
   },
-  content: {gap: SPACING.md, padding: SPACING.md},
+  content: {gap: SPACING.md, padding: SPACING.sm},
   choices: {flexDirection: 'row'},
   choice: {flexGrow: 1, alignItems: 'center'},
 }));

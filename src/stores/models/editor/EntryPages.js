@@ -29,6 +29,14 @@ export const EntryPages = types
       return self.pageIds.length;
     },
 
+    /** Returns the pages of `pagesById` in the entry's order. */
+    listKnownPages() {
+      const getIndex = page => self.pageIds.indexOf(page.id);
+      return [...self.pagesById.values()].sort(
+        (first, second) => getIndex(first) - getIndex(second),
+      );
+    },
+
     getLoadedPage(pageId) {
       const page = self.pagesById.get(pageId);
       return page?.isLoaded ? page : null;
@@ -47,7 +55,7 @@ export const EntryPages = types
     function reconcilePages(headers) {
       const revisions = new Map(headers.map(row => [row.id, row.revision]));
       const pageIds = headers.map(header => header.id);
-      for (const page of [...self.pagesById.values()]) {
+      for (const page of self.listKnownPages()) {
         if (!page.isUnsaved && revisions.get(page.id) !== page.revision) {
           discardPage(page.id);
         } else if (!revisions.has(page.id)) {
@@ -81,12 +89,14 @@ export const EntryPages = types
         );
       },
 
-      /** Gives an entry without pages an empty one, which its first save stores. */
-      showDraftPage({width, height}) {
+      /** Opens an empty page at `pageIndex`. Its first save stores it. */
+      showNewPage({width, height, mode}, pageIndex = 0) {
         const id = database.createId();
-        self.adoptRow(buildPage({id, width, height}));
-        self.pageIds = [id];
-        self.showPage(0);
+        const pageIds = [...self.pageIds];
+        pageIds.splice(pageIndex, 0, id);
+        self.pageIds = pageIds;
+        self.adoptRow(buildPage({id, width, height, mode}));
+        self.showPage(pageIndex);
       },
 
       loadPage: flow(function* (pageId) {
@@ -155,7 +165,7 @@ export const EntryPages = types
         if (openId) {
           self.showPage(self.pageIds.indexOf(openId));
         } else if (self.page) {
-          self.showDraftPage(self.page);
+          self.showNewPage(self.page);
         }
         return entry;
       }),

@@ -47,7 +47,7 @@ export const EntrySaving = types
     }
 
     const listUnsavedPages = () =>
-      [...self.pagesById.values()].filter(page => page.isUnsaved);
+      self.listKnownPages().filter(page => page.isUnsaved);
 
     const writePage = flow(function* (page) {
       const save = page.prepareSave(

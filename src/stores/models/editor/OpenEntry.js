@@ -4,10 +4,7 @@ import {
   buildResponseEntry,
   updateEntry,
 } from '../../../database/operations/entry_operations';
-import {
-  restoreEntry,
-  trashEntry,
-} from '../../../database/operations/trash_operations';
+import {restoreEntry} from '../../../database/operations/trash_operations';
 import {getPrompt} from '../../../database/repositories/prompt_repository';
 import {createTaskQueue} from '../../../utils/task_queue';
 import {ContentEdits} from './ContentEdits';
@@ -85,7 +82,7 @@ export const OpenEntry = types
       self.entry ??= newEntry
         ? buildJournalEntry({id: self.entryId, ...newEntry})
         : buildResponseEntry(self.prompt);
-      self.showDraftPage(pageSize);
+      self.showNewPage(pageSize);
       self.status = self.entry.deletedAt ? 'trashed' : 'ready';
       if (newEntry) {
         self.page.markChanged();
@@ -168,12 +165,6 @@ export const OpenEntry = types
             updateEntry(session, self.entryId, changes),
           );
           await self.readEntry();
-        }),
-
-      moveToTrash: () =>
-        self.runCommand('The entry couldn’t be moved to Trash.', async () => {
-          await self.writeUnsavedPages();
-          await database.write(session => trashEntry(session, self.entryId));
         }),
 
       restoreFromTrash: () =>

@@ -8,8 +8,8 @@ import {
 import {movePage} from '../../../database/operations/page_order_operations';
 
 /**
- * Adds, deletes, moves and restores an open entry's pages. Each edit is stored
- * before it is shown, and after any unsaved writing.
+ * Adds, deletes, moves and restores an open entry's pages. An edit to a stored
+ * page is written before it is shown, and after any unsaved writing.
  */
 export const PageEdits = types.model('PageEdits').actions(self => {
   const {database, notices} = getEnv(self);
@@ -76,8 +76,7 @@ export const PageEdits = types.model('PageEdits').actions(self => {
     };
   }
 
-  async function showInsertedPage(pageId) {
-    await self.reloadPages(self.entry.id, pageId);
+  function recordInsertion(pageId) {
     const {remove, reinsert} = createPageToggle(pageId);
     self.history.record({pageId, undo: remove, redo: reinsert});
   }
@@ -91,14 +90,17 @@ export const PageEdits = types.model('PageEdits').actions(self => {
   }
 
   return {
-    /** Adds a page after the open one, of the same size and mode, and opens it. */
-    addPage: () =>
-      self.runCommand('The page couldn’t be added.', async () => {
-        const {width, height, mode} = self.page;
-        const id = database.createId();
-        await insertEmptyPage({id, width, height, mode}, self.pageIndex + 1);
-        await showInsertedPage(id);
-      }),
+    /** Opens a new page after the open one, of the same size and mode, and then saves it. */
+    addPage() {
+      if (self.page.revision === null) {
+        self.page.markChanged();
+      }
+      self.showNewPage(self.page, self.pageIndex + 1);
+      self.page.markChanged();
+      recordInsertion(self.page.id);
+      self.scheduleSave();
+      return self.flush();
+    },
 
     /** Deletes a page, or clears the only one, and offers Undo. */
     deletePage: (pageId = self.page.id) =>
@@ -136,7 +138,8 @@ export const PageEdits = types.model('PageEdits').actions(self => {
         );
         // An undo step may refer to the version, which no longer exists.
         self.history.forgetPage(version.pageId);
-        await showInsertedPage(id);
+        await self.reloadPages(self.entry.id, id);
+        recordInsertion(id);
         notices.show(`Restored as page ${self.pageIndex + 1}`);
       }),
   };
