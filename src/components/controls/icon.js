@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {useTheme} from '../../theme/theme';
 import {ICON_STROKE_WIDTH} from '../../theme/tokens';
 
@@ -10,6 +11,9 @@ export function Icon({icon: Glyph, size = 20, tone = 'text'}) {
       size={size}
       color={colours[tone]}
       strokeWidth={ICON_STROKE_WIDTH}
+      style={styles.glyph}
     />
   );
 }
+
+const styles = StyleSheet.create({glyph: {flexShrink: 0}});
