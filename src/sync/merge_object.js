@@ -20,7 +20,7 @@ import {includesClock, serialiseClock} from './clock';
 import {mergeRecords} from './merge_rules';
 import {readRecord, writeRecord} from './record_storage';
 import {
-  getPagesClock,
+  getContentClock,
   listLiveChildHeaders,
   stampAllChanges,
 } from './stamp_changes';
@@ -67,7 +67,7 @@ async function reconcileEntry(session, entryId) {
   const hasUnseenWriting = isDeleted
     ? (await listLiveChildHeaders(session, entryId)).length > 0
     : trashClock &&
-      !includesClock(trashClock, await getPagesClock(session, entryId));
+      !includesClock(trashClock, await getContentClock(session, entryId));
   if (hasUnseenWriting) {
     await updateEntry(session, entryId, {deletedAt: null});
   } else if (isDeleted) {

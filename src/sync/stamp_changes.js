@@ -18,10 +18,18 @@ export async function listLiveChildHeaders(session, entryId) {
   return headers.filter(header => !header.isDeleted);
 }
 
-/** Returns one clock for all the edits of the entry's pages. */
-export async function getPagesClock(session, entryId) {
+/**
+ * Returns one clock for all the writing in the entry. An earlier version never
+ * changes, so it counts as one edit.
+ */
+export async function getContentClock(session, entryId) {
   const headers = await listLiveChildHeaders(session, entryId);
-  return combineRecordClocks(headers.filter(({type}) => type === 'page'));
+  return combineRecordClocks(
+    headers.map(({type, id, clock}) => ({
+      id,
+      clock: type === 'page' ? clock : {version: 1},
+    })),
+  );
 }
 
 /**
@@ -48,7 +56,7 @@ async function stampChange(session, {type, id}, actorId) {
     ? header.clock
     : advanceClock(header?.clock ?? {}, actorId);
   const trashClock = isTrashedEntry({type, value})
-    ? joinClocks(header?.trashClock ?? {}, await getPagesClock(session, id))
+    ? joinClocks(header?.trashClock ?? {}, await getContentClock(session, id))
     : null;
   await writeHeader(session, {type, id, entryId, clock, trashClock, value});
   if (value && header?.trashClock && !trashClock) {

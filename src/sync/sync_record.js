@@ -10,8 +10,8 @@ import {serialiseClock} from './clock';
  * @property {string} id
  * @property {string | null} entryId The entry of a page or an earlier version.
  * @property {object} clock The edits that this state includes.
- * @property {object | null} trashClock For an entry in Trash, the edits of its
- *   pages that had been seen when it was trashed.
+ * @property {object | null} trashClock For an entry in Trash, the writing in it
+ *   that had been seen when it was trashed.
  * @property {object | null} value The row, or null for a tombstone.
  */
 

@@ -15,6 +15,7 @@ import {getPage} from '../../../src/database/repositories/page_repository';
 import {insertPrompt} from '../../../src/database/repositories/prompt_repository';
 import {updateSyncState} from '../../../src/database/repositories/sync_state_repository';
 import {createSyncEngine} from '../../../src/sync/sync_engine';
+import {CodedError} from '../../../src/utils/coded_error';
 import {getPromptId} from '../../../src/utils/ids';
 import {parseSettings, SHARED_FIELDS} from '../../../src/utils/settings_schema';
 import {createMemoryStorage} from '../../support/memory_storage';
@@ -69,6 +70,7 @@ export async function createDevice(
   store,
   {driver = createSqliteDriver(), createId} = {},
 ) {
+  const connection = await driver.open();
   let engine;
   const device = {
     time: START_TIME,
@@ -77,10 +79,13 @@ export async function createDevice(
 
     /** Opens the database and starts a new engine, as a launch of the app does. */
     async launch() {
-      device.database = await openDatabase(driver, {
-        getTime: () => device.time,
-        createId,
-      });
+      device.database = await openDatabase(
+        {open: () => connection},
+        {
+          getTime: () => device.time,
+          createId,
+        },
+      );
       engine = createSyncEngine(device);
     },
 
@@ -171,4 +176,32 @@ export async function createSyncedPair() {
   await syncDevices(first, second);
   second.time = first.time;
   return {cloud, first, second, pageId: page.id, entryId: page.entryId};
+}
+
+/** Syncs `devices` in order, and expects each to hold the `pages` and `versions` of `texts`. */
+export async function expectTexts(devices, texts) {
+  await syncDevices(...devices);
+  for (const device of devices) {
+    expect(await device.readTexts()).toEqual(texts);
+  }
+}
+
+/** Returns the bytes of all the cloud's objects as one string. */
+export async function readCloudText(cloud) {
+  const objects = await Promise.all(
+    (await cloud.listKeys()).map(cloud.readObject),
+  );
+  return objects.map(bytes => String.fromCharCode(...bytes)).join();
+}
+
+/** Runs a sync that loses its connection after uploading one batch. */
+export async function syncOneBatch(device) {
+  const {store} = device;
+  const {saveObjects} = store;
+  store.saveObjects = jest
+    .fn()
+    .mockImplementationOnce(saveObjects)
+    .mockRejectedValue(new CodedError('network', 'The connection is lost'));
+  await expect(device.sync()).rejects.toMatchObject({code: 'network'});
+  store.saveObjects = saveObjects;
 }
