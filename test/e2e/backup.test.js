@@ -1,8 +1,8 @@
 import {strToU8, zipSync} from 'fflate';
+import {getButton} from './editor/support';
 import {expect, openApp, reloadApp, setStandInState, test} from './support';
 import {
   BACKUP_FIXTURE,
-  getButton,
   pickBackup,
   restoreBackup,
   shareFile,

@@ -1,37 +1,23 @@
 import {readSheetLines, readSheets} from '../support/read_pdf';
 import {
-  createLine,
-  drawStroke,
-  expect,
-  openApp,
-  setStandInState,
-  test,
-  toWindowPoints,
-} from './support';
-import {
+  drawLineAt,
+  expectPageNumber,
   getButton,
-  shareFile,
-  stallExports,
-  tapSettingsRow,
-} from './support/export';
+  openNewPage,
+} from './editor/support';
+import {expect, openApp, setStandInState, test} from './support';
+import {shareFile, stallExports, tapSettingsRow} from './support/export';
 
 const listTemporaryFiles = page =>
   page.evaluate(() => window.dayleaf.services.files.listUris());
 
-async function drawLine(page) {
-  const line = createLine({x: 100, y: 150}, {x: 300, y: 150});
-  const paper = page.getByTestId('editor-page');
-  await drawStroke(page, await toWindowPoints(paper, line));
-}
-
 test('acceptance check 12: a two-page entry is shared as a two-page PDF with page numbers at the bottom', async ({
   page,
 }) => {
-  await openApp(page, {size: 'tablet'});
-  await getButton(page, 'New page').first().click();
-  await drawLine(page);
+  await openNewPage(page, {size: 'tablet'});
+  await drawLineAt(page, 150);
   await getButton(page, 'Add page').click();
-  await expect(page.getByTestId('editor-page')).toHaveText('2');
+  await expectPageNumber(page, 2);
   await page.getByRole('radio', {name: 'Type'}).click();
   await page.getByRole('textbox', {name: 'Page text'}).fill('Second page');
 

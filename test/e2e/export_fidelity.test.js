@@ -9,9 +9,10 @@ import {
   PAGE_SIZE,
 } from '../export/journal';
 import {readSheetLines, renderPage} from '../support/read_pdf';
+import {getButton} from './editor/support';
 import {expect, openApp, test} from './support';
 import {findDifferentBlocks} from './support/compare_images';
-import {getButton, restoreBackup, shareFile} from './support/export';
+import {restoreBackup, shareFile} from './support/export';
 
 const SCALE = 2;
 // The toolbar floats over the top of the page, and its corners are rounded.

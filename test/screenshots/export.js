@@ -1,7 +1,7 @@
+import {getButton} from '../e2e/editor/support';
 import {captureScreen, longPressElement, setStandInState} from '../e2e/support';
 import {
   BACKUP_FIXTURE,
-  getButton,
   pickBackup,
   stallExports,
   tapSettingsRow,

@@ -1,12 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import {getButton} from '../editor/support';
 
 export const BACKUP_FIXTURE = fs.readFileSync(
   path.join(__dirname, '../../fixtures/backup_v1.zip'),
 );
-
-export const getButton = (page, name) =>
-  page.getByRole('button', {name, exact: true});
 
 /** Taps the row of Settings whose label starts with `label`. */
 export async function tapSettingsRow(page, label) {
