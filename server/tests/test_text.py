@@ -8,6 +8,7 @@ from dayleaf_server.text import TermMatcher, measure_similarity
     [
         ("war", "Award for a warm welcome", []),
         ("fox", "FOXES and a fox’s den", ["foxes", "fox"]),
+        ("rout", "Routes after two routs", ["routs"]),
         ("repair cafe", "A repair-café opens", ["repair cafe"]),
         ("geolog*", "Geologists at work", ["geologists"]),
     ],

@@ -52,10 +52,7 @@ class TermMatcher:
     """Finds whole words and phrases. A term matches its plural; a final * matches any suffix."""
 
     def __init__(self, terms: Iterable[str]) -> None:
-        alternatives = [
-            " ".join(split_words(term)) + (r"\w*" if term.endswith("*") else "(?:e?s)?")
-            for term in sorted(terms, key=len, reverse=True)
-        ]
+        alternatives = [_build_term_pattern(term) for term in sorted(terms, key=len, reverse=True)]
         # "(?!)" never matches, which is the right result for an empty term list.
         self._pattern = re.compile(rf"\b(?:{'|'.join(alternatives) or '(?!)'})\b")
 
@@ -71,6 +68,14 @@ class TermMatcher:
     def remove_terms(self, text: str) -> str:
         """Return the normalised words of `text` without the matches."""
         return self._pattern.sub("", _normalize_words(text))
+
+
+def _build_term_pattern(term: str) -> str:
+    words = " ".join(split_words(term))
+    if term.endswith("*"):
+        return rf"{words}\w*"
+    # Only some endings take "es": "routes" is not the plural of "rout".
+    return f"{words}(?:e?s)?" if words.endswith(("s", "x", "z", "ch", "sh", "o")) else f"{words}s?"
 
 
 def split_terms(term_list: str) -> list[str]:

@@ -89,6 +89,11 @@ def test_date_begins_at_utc_plus_14(client, clock, hour, minute, expected_status
     assert client.get("/prompts/guided/2026-03-11").status_code == expected_status
 
 
+@pytest.mark.parametrize("path", [GUIDED_PATH, "/health"])
+def test_head_has_the_headers_of_get(client, path):
+    assert client.head(path).headers == client.get(path).headers
+
+
 def test_trailing_slash_is_not_redirected(client):
     assert client.get(f"{GUIDED_PATH}/").status_code == 404
 

@@ -11,6 +11,7 @@ from dayleaf_server.models import Prompt
 router = APIRouter()
 
 
+@router.head("/health", include_in_schema=False)
 @router.get(
     "/health",
     operation_id="getHealth",

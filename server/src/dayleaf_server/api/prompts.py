@@ -30,6 +30,7 @@ def validate_date_format(value: str) -> str:
     return value
 
 
+@router.head("/prompts/{source}/{date}", include_in_schema=False)
 @router.get(
     "/prompts/{source}/{date}",
     operation_id="getPrompts",

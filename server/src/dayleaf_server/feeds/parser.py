@@ -9,6 +9,7 @@ from urllib.parse import urljoin
 from lxml import etree
 from pydantic import HttpUrl
 
+from dayleaf_server.feeds.document import parse_document
 from dayleaf_server.feeds.errors import FeedError
 from dayleaf_server.feeds.markup import convert_html_to_text, normalize_text
 from dayleaf_server.feeds.timestamps import parse_timestamp
@@ -26,8 +27,6 @@ AUTHOR_PATHS = ("dc:creator", "atom:author/atom:name", "author")
 LANGUAGE_PATHS = ("dc:language", "language")
 XML_LANG_ATTRIBUTE = "{http://www.w3.org/XML/1998/namespace}lang"
 
-# A byte order mark or an encoding declaration, either of which overrides the HTTP charset.
-ENCODING_SIGNATURE = re.compile(rb"\xef\xbb\xbf|\xff\xfe|\xfe\xff|<\?xml[^>]*encoding")
 # RSS writes an author as "address (Name)" or as an address alone.
 EMAIL_AUTHOR = re.compile(r"^\S+@\S+\s*(?:\((.*)\))?$")
 MAX_AUTHOR_LENGTH = 120
@@ -49,7 +48,7 @@ class FeedItem:
 
 def parse_feed(content: bytes, feed_url: str, http_charset: str | None = None) -> list[FeedItem]:
     """Return the items that have a title, a date and a web link. Raise FeedError if broken."""
-    root = _parse_xml(content.lstrip(), feed_url, http_charset)
+    root = parse_document(content, feed_url, http_charset)
     if etree.QName(root).localname not in ("rss", "feed", "RDF"):
         raise FeedError(f"root element <{etree.QName(root).localname}> is not RSS, Atom or RDF")
     elements = list(root.iter("{*}item", "{*}entry"))
@@ -63,28 +62,6 @@ def parse_feed(content: bytes, feed_url: str, http_charset: str | None = None) -
         skipped_count = len(elements) - len(items)
         logger.info("Skipped %d items of %s without a date, title or link", skipped_count, feed_url)
     return items
-
-
-def _parse_xml(content: bytes, feed_url: str, http_charset: str | None) -> etree._Element:
-    try:
-        parser = etree.XMLParser(
-            encoding=None if ENCODING_SIGNATURE.match(content) else http_charset,
-            resolve_entities=False,
-            load_dtd=False,
-            no_network=True,
-            remove_comments=True,
-            remove_pis=True,
-        )
-        root = etree.fromstring(content, parser, base_url=feed_url)
-    except etree.XMLSyntaxError as error:
-        raise FeedError(f"invalid XML: {error.msg}") from error
-    except LookupError as error:
-        raise FeedError(f"unknown HTTP charset {http_charset!r}") from error
-    # libxml2 expands entities in attribute values whatever resolve_entities says.
-    internal_dtd = root.getroottree().docinfo.internalDTD
-    if internal_dtd is not None and internal_dtd.entities():
-        raise FeedError("the document declares XML entities")
-    return root
 
 
 def _parse_item(
