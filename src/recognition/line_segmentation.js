@@ -107,7 +107,7 @@ function groupLetters(letters, letterHeight) {
   return lines.map(line => line.shapes);
 }
 
-/** Adds each mark to the line of its nearest letter. A stray mark is dropped. */
+/** Adds each mark to the line of its nearest letter. Returns the marks that are near none. */
 function attachMarks(lines, marks, letterHeight) {
   const limit = MAX_MARK_DISTANCE * letterHeight;
   const candidates = lines.map(line => ({
@@ -115,6 +115,7 @@ function attachMarks(lines, marks, letterHeight) {
     letters: [...line],
     bounds: getBounds(line),
   }));
+  const strayMarks = [];
   for (const mark of marks) {
     const getLetterDistance = ({left, right, centre}) =>
       Math.max(0, left - mark.right, mark.left - right) / 2 +
@@ -123,8 +124,32 @@ function attachMarks(lines, marks, letterHeight) {
       mark.centre < bounds.top - limit || mark.centre > bounds.bottom + limit
         ? Infinity
         : Math.min(...letters.map(getLetterDistance));
-    findNearest(candidates, getLineDistance, limit)?.line.push(mark);
+    const nearest = findNearest(candidates, getLineDistance, limit);
+    (nearest?.line ?? strayMarks).push(mark);
   }
+  return strayMarks;
+}
+
+/** Returns lines of `shapes`, in no order. Stray marks are grouped again, as smaller writing. */
+function groupShapes(shapes) {
+  const letterHeight = estimateLetterHeight(shapes);
+  const minHeight = letterHeight * MIN_LETTER_FRACTION;
+  const maxHeight = Math.max(
+    MIN_DRAWING_HEIGHT,
+    letterHeight * MAX_LETTER_MULTIPLE,
+  );
+  const letters = shapes.filter(
+    ({height}) => height >= minHeight && height <= maxHeight,
+  );
+  const marks = shapes.filter(({height}) => height < minHeight);
+  if (letters.length === 0) {
+    return groupLetters(marks, letterHeight);
+  }
+  const lines = groupLetters(letters, letterHeight);
+  const strayMarks = attachMarks(lines, marks, letterHeight);
+  return strayMarks.length === 0
+    ? lines
+    : [...lines, ...groupShapes(strayMarks)];
 }
 
 /** Orders lines from top to bottom, and parts of one row from left to right. */
@@ -172,24 +197,9 @@ function createRecognizerLine(shapes) {
  */
 export function segmentLines(strokes) {
   const shapes = selectLegibleStrokes(strokes).map(measureStroke);
-  if (shapes.length === 0) {
-    return [];
-  }
-  const letterHeight = estimateLetterHeight(shapes);
-  const minHeight = letterHeight * MIN_LETTER_FRACTION;
-  const maxHeight = Math.max(
-    MIN_DRAWING_HEIGHT,
-    letterHeight * MAX_LETTER_MULTIPLE,
-  );
-  const letters = shapes.filter(
-    ({height}) => height >= minHeight && height <= maxHeight,
-  );
-  const marks = shapes.filter(({height}) => height < minHeight);
-  // Without a letter to compare them with, the marks may be very small writing.
-  if (letters.length === 0) {
-    return groupLetters(marks, letterHeight).map(createRecognizerLine);
-  }
-  const lines = sortLines(groupLetters(letters, letterHeight), letterHeight);
-  attachMarks(lines, marks, letterHeight);
-  return lines.map(createRecognizerLine);
+  return shapes.length === 0
+    ? []
+    : sortLines(groupShapes(shapes), estimateLetterHeight(shapes)).map(
+        createRecognizerLine,
+      );
 }

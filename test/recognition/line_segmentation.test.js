@@ -101,6 +101,15 @@ test('excludes a drawing that spans several lines', () => {
   );
 });
 
+test('keeps small writing on a page of large writing', () => {
+  const heading = writeText({text: 'BIG PLANS', size: 2.5}).strokes;
+  const note = writeText({text: 'soon', size: 0.7, firstLine: 12}).strokes;
+
+  expect(countLineStrokes([...heading, ...note])).toEqual(
+    getLengths([heading, note]),
+  );
+});
+
 test('excludes highlighter', () => {
   const {strokes, words} = writeText({text: 'river'});
 

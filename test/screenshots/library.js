@@ -5,7 +5,7 @@ import {
   openCollection,
   showCollections,
   swipeLeft,
-} from '../e2e/support/library';
+} from '../e2e/library/support';
 
 const SAMPLE = {journal: 'sample'};
 const WEEK = {journal: 'week'};

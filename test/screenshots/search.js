@@ -1,5 +1,5 @@
 import {captureScreen} from '../e2e/support';
-import {searchFor} from '../e2e/support/library';
+import {searchFor} from '../e2e/library/support';
 
 const TWO_SIZES = {sizes: ['smallPhone', 'tabletLandscape']};
 const ANDROID = {recognizerConsent: 'required', ...TWO_SIZES};

@@ -1,4 +1,5 @@
-import {dragFinger} from './input';
+import {getButton, getRadio} from '../editor/support';
+import {dragFinger, longPressElement} from '../support';
 
 export function getEntryCell(page, name) {
   return page.getByTestId('entry-cell').filter({hasText: name});
@@ -40,4 +41,16 @@ export async function createFolder(page, name) {
 export async function searchFor(page, query) {
   await page.getByRole('button', {name: 'Search'}).click();
   await page.getByRole('searchbox').fill(query);
+}
+
+export async function chooseLongPressItem(locator, name) {
+  await longPressElement(locator);
+  await locator.page().getByRole('menuitem', {name}).click();
+}
+
+/** Types `text` on the editor's open page, and returns to the previous screen. */
+export async function typeAndGoBack(page, text) {
+  await getRadio(page, 'Type').click();
+  await page.getByLabel('Page text').fill(text);
+  await getButton(page, 'Back').click();
 }
