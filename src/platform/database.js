@@ -19,6 +19,9 @@ function convertBlobs(row) {
 export const database = {
   async open() {
     const handle = await openAsync({name: DATABASE_NAME});
+    // Android 12 and earlier give SQLite no temporary directory, so a statement
+    // journal or a sort that spills to disk fails with SQLITE_IOERR_GETTEMPPATH.
+    await handle.execute('PRAGMA temp_store = MEMORY', []);
     return {
       async execute(sql, parameters = []) {
         const {rows} = await handle.execute(sql, parameters);

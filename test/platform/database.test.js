@@ -24,3 +24,11 @@ test('returns a blob as a Uint8Array and leaves other values alone', async () =>
 test('returns no rows for a statement without results', async () => {
   expect(await connection.execute('CREATE TABLE sample (id)')).toEqual([]);
 });
+
+test('keeps temporary data in memory', async () => {
+  const MEMORY = 2;
+
+  expect(await connection.execute('PRAGMA temp_store')).toEqual([
+    {temp_store: MEMORY},
+  ]);
+});
