@@ -20,7 +20,7 @@ export function PromptCard({prompt, status, onPress}) {
     .filter(Boolean)
     .join('. ');
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isCompact && styles.largeCard]}>
       <Touchable
         testID="prompt-card"
         aria-label={label}
@@ -67,6 +67,7 @@ export function PromptCard({prompt, status, onPress}) {
 
 const useStyles = createStylesHook(colours => ({
   card: {flexGrow: 1},
+  largeCard: {minHeight: 168},
   button: {flexGrow: 1, gap: SPACING.md},
   buttonAboveCredit: {paddingBottom: 0},
   question: {flexGrow: 1, flexDirection: 'row', gap: SPACING.md},

@@ -108,8 +108,7 @@ export const PurchaseForm = observer(function PurchaseFormView() {
         <Text variant="caption" tone="textSecondary" style={styles.terms}>
           Renews automatically
           {selectedPlan ? ` at ${formatPlanPrice(selectedPlan)}` : ''} unless
-          you cancel in your {billing.storeName} account at least 24 hours
-          before the period ends.
+          you cancel in your {billing.storeName} account at least a day before.
         </Text>
       </View>
     </View>

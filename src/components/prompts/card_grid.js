@@ -16,13 +16,21 @@ export function PromptColumn({style, ...props}) {
   );
 }
 
-/** Cards in one column on a phone and two on a tablet. A card grows to its row's height. */
+/**
+ * Cards in one column on a phone and two on a tablet, where the first of an odd
+ * number spans both. A card with `flexGrow` fills its row's height.
+ */
 export function CardGrid({children, ...props}) {
   const isCompact = useIsCompact();
+  const fullWidthCount = Children.count(children) % 2;
+  const getCellStyle = index => [
+    styles.cell,
+    index < fullWidthCount && styles.fullWidthCell,
+  ];
   return (
     <View style={isCompact ? styles.list : styles.grid} {...props}>
-      {Children.map(children, card => (
-        <View style={!isCompact && styles.cell}>{card}</View>
+      {Children.map(children, (card, index) => (
+        <View style={!isCompact && getCellStyle(index)}>{card}</View>
       ))}
     </View>
   );
@@ -39,4 +47,5 @@ const styles = StyleSheet.create({
   list: {gap: SPACING.md},
   grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.sm},
   cell: {width: '50%', padding: SPACING.sm},
+  fullWidthCell: {width: '100%'},
 });

@@ -24,8 +24,8 @@ function CreditItem({text, label, url, icon, style}) {
       aria-label={`${label}: ${text}`}
       onPress={() => openUrl(url)}
       style={[styles.item, style]}>
+      {icon && <Icon icon={icon} size={14} tone="textSecondary" />}
       {caption}
-      {icon && <Icon icon={icon} size={13} tone="textSecondary" />}
     </Touchable>
   );
 }
@@ -62,11 +62,11 @@ const styles = StyleSheet.create({
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingVertical: SPACING.xs,
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
   },
   story: {flexShrink: 1},
-  licence: {maxWidth: '40%'},
+  licence: {maxWidth: '40%', justifyContent: 'flex-end'},
   text: {flexShrink: 1, fontSize: 12, lineHeight: 16},
 });

@@ -1,0 +1,8 @@
+/** Returns `{promise, resolve, reject}`, for a result whose timing the test controls. */
+export function createDeferred() {
+  const deferred = {};
+  deferred.promise = new Promise((resolve, reject) => {
+    Object.assign(deferred, {resolve, reject});
+  });
+  return deferred;
+}
