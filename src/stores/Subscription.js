@@ -12,6 +12,13 @@ export const Subscription = Entitlement.named('Subscription')
     /** The store dialogue that is in progress. */
     activity: types.maybeNull(types.enumeration(['buy', 'restore'])),
   })
+  .views(self => ({
+    /** Undefined without a subscription, and until `products` have loaded. */
+    get activeProduct() {
+      const {productId} = self.entitlement;
+      return self.products.find(({id}) => self.isEntitled && id === productId);
+    },
+  }))
   .actions(self => {
     const {billing} = getEnv(self).services;
 

@@ -130,5 +130,5 @@ test('a purchase from Settings returns there, subscribed', async ({page}) => {
   await expect(
     page.getByRole('link', {name: 'Manage subscription'}),
   ).toBeVisible();
-  await expect(page.getByText('Active. Guided and Yesterday')).toBeVisible();
+  await expect(page.getByText('Dayleaf Plus · Annual')).toBeVisible();
 });

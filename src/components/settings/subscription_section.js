@@ -3,12 +3,14 @@ import {format} from 'date-fns/format';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Leaf from 'lucide-react-native/icons/leaf';
 import {observer} from 'mobx-react';
+import {useEffect} from 'react';
 import {useStores} from '../../stores/stores_context';
 import {getGraceEnd} from '../../utils/entitlement';
 import {useServices} from '../../utils/services_context';
 import {Row} from '../controls/row';
 import {Section} from '../controls/section';
 import {OUTCOME_MESSAGES} from '../paywall/outcome_banner';
+import {PLAN_NAMES} from '../paywall/plan_option';
 import {useOpenUrl} from '../prompts/use_open_url';
 
 const STATUS_DETAILS = {
@@ -33,7 +35,14 @@ export const SubscriptionSection = observer(function SubscriptionSectionView() {
   const {billing} = useServices();
   const navigation = useNavigation();
   const openUrl = useOpenUrl();
-  const {status, isEntitled, activity} = subscription;
+  const {status, isEntitled, activity, activeProduct} = subscription;
+  const planName = PLAN_NAMES[activeProduct?.period];
+
+  useEffect(() => {
+    if (isEntitled) {
+      subscription.loadProducts();
+    }
+  }, [subscription, isEntitled]);
 
   async function restorePurchases() {
     const outcome = await subscription.restore();
@@ -46,7 +55,7 @@ export const SubscriptionSection = observer(function SubscriptionSectionView() {
     <Section title="Subscription">
       <Row
         icon={Leaf}
-        label="Dayleaf Plus"
+        label={planName ? `Dayleaf Plus · ${planName}` : 'Dayleaf Plus'}
         detail={describeStatus(subscription)}
       />
       {!isEntitled && (

@@ -1,4 +1,25 @@
+import {Platform} from 'react-native';
 import {RETENTION_DAYS} from '../../utils/retention';
+
+// App Review refuses an app that names another mobile platform.
+const {company, cloudName, deviceBackup, recognition} = Platform.select({
+  android: {
+    company: 'Google',
+    cloudName: 'Google Drive',
+    deviceBackup:
+      'Your journal is left out of Google’s cloud backup of this device, but moves with a direct transfer to a new one.',
+    recognition:
+      'If you agree first, Google’s ML Kit reads your handwriting on this device so that you can search it. ML Kit downloads a language model and sends Google usage figures, including your device model, your language and an identifier for the installation. It does not send your handwriting.',
+  },
+  default: {
+    company: 'Apple',
+    cloudName: 'iCloud',
+    deviceBackup:
+      'If you back up this device to iCloud or a computer, that backup includes your journal.',
+    recognition:
+      'Your handwriting is read on this device so that you can search it. Nothing is sent anywhere to do so.',
+  },
+});
 
 export const PRIVACY_POLICY = {
   title: 'Privacy policy',
@@ -9,7 +30,7 @@ export const PRIVACY_POLICY = {
       heading: 'Your journal',
       paragraphs: [
         'Your pages, titles, folders and settings are stored on this device. They leave it when you turn on sync, export or make a backup, and they never come to us.',
-        'On iPhone and iPad, your journal is part of the device’s own backup. On Android it is left out of Google’s cloud backup, but moves with a direct transfer to a new device.',
+        deviceBackup,
       ],
     },
     {
@@ -23,21 +44,20 @@ export const PRIVACY_POLICY = {
     {
       heading: 'Cloud sync',
       paragraphs: [
-        'Sync is off until you turn it on. It copies your journal to private storage in your own iCloud or Google Drive account, which we cannot see. Apple or Google holds that copy under their terms; Dayleaf adds no encryption of its own.',
+        `Sync is off until you turn it on. It copies your journal to private storage in your own ${cloudName} account, which we cannot see. ${company} holds that copy under its own terms; Dayleaf adds no further encryption.`,
       ],
     },
     {
       heading: 'Handwriting and dictation',
       paragraphs: [
-        'Handwriting is read on this device so that you can search it.',
-        'On Android this uses Google’s ML Kit, and only if you agree first. ML Kit downloads a language model and sends Google usage figures, including your device model, your language and an identifier for the installation. It does not send your handwriting.',
+        recognition,
         'Dictation belongs to your keyboard and follows its privacy settings.',
       ],
     },
     {
       heading: 'Purchases',
       paragraphs: [
-        'Apple or Google handles payment, under their own privacy policy. Dayleaf asks the store whether you are subscribed and keeps the answer on this device. We never see your payment details.',
+        `${company} handles payment, under its own privacy policy. Dayleaf asks the store whether you are subscribed and keeps the answer on this device. We never see your payment details.`,
       ],
     },
     {

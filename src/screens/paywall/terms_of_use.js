@@ -17,8 +17,8 @@ export const TERMS_OF_USE = {
     {
       heading: 'Dayleaf Plus',
       paragraphs: [
-        'Plus lets you start responses to Guided and Yesterday prompts. It is sold by the month or by the year, at the price shown before you buy, and is charged to your App Store or Google Play account.',
-        'It renews automatically unless you cancel at least 24 hours before the current period ends. A subscription belongs to the store you bought it from, and does not move between Apple and Android devices.',
+        'Plus lets you start responses to Guided and Yesterday prompts. It is sold by the month or by the year, at the price shown before you buy, and is charged to your store account.',
+        'It renews automatically unless you cancel at least 24 hours before the current period ends. It works on devices that are signed in to the same store account.',
         `If the store can’t be reached, Plus keeps working until ${GRACE_DAY_COUNT} days after the end of the last period it confirmed.`,
       ],
     },
