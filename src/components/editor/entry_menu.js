@@ -17,12 +17,14 @@ export const EntryMenu = observer(function EntryMenuView({
   const {pageIndex, pageCount, isDraft} = openEntry;
 
   const pageItems = [
-    pageIndex > 0 && {
+    pageCount > 1 && {
       title: 'Previous page',
+      isDisabled: pageIndex === 0,
       onPress: () => openEntry.goToPage(pageIndex - 1),
     },
-    pageIndex < pageCount - 1 && {
+    pageCount > 1 && {
       title: 'Next page',
+      isDisabled: pageIndex === pageCount - 1,
       onPress: () => openEntry.goToPage(pageIndex + 1),
     },
     isCompact &&

@@ -6,8 +6,8 @@ import {TOUCH_TARGET} from '../../theme/tokens';
 import {formatLongDate, formatShortDate} from '../../utils/dates';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
+import {SOURCE_LABELS} from '../prompts/source_labels';
 
-const KIND_TITLES = {guided: 'Guided', yesterday: 'Yesterday'};
 const SAVE_LABELS = {saved: 'Saved', saving: 'Saving…', failed: 'Not saved'};
 const LINE_PROPS = {numberOfLines: 1, maxFontSizeMultiplier: 1.3};
 
@@ -34,7 +34,7 @@ export const EntryTitle = observer(function EntryTitleView({
   const formatDate = useIsCompact() ? formatShortDate : formatLongDate;
   const {entry, isDraft} = openEntry;
   const date = formatDate(entry.date, today);
-  const title = entry.title ?? KIND_TITLES[entry.kind];
+  const title = entry.title ?? SOURCE_LABELS[entry.kind]?.title;
   return (
     <Touchable
       aria-label={`${title ? `${title}, ` : ''}${date}. Edit title and date`}

@@ -5,7 +5,7 @@ import {SHADOWS} from '../../theme/tokens';
 import {Banner} from '../controls/banner';
 
 const SAVE_FAILURE_MESSAGE =
-  'Your latest writing isn’t saved yet. Storage may be full. Keep Dayleaf open and it will keep trying.';
+  'Your latest writing isn’t saved yet. Free up some storage and keep Dayleaf open.';
 
 const PAGE_ERROR_MESSAGES = {
   corrupt:

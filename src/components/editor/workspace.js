@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {useEffect, useMemo, useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {BackHandler, Platform, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStores} from '../../stores/stores_context';
@@ -24,6 +24,7 @@ import {useKeyboardInset} from './use_keyboard_inset';
 // With less room above the keyboard, as on a phone in landscape, the header hides.
 const MIN_HEIGHT_WITH_HEADER = 280;
 const TOOLBAR_SPACE = TOOLBAR_HEIGHT + 2 * SPACING.md;
+const PROBLEM_BANNER_SPACE = 96;
 // The regular toolbar overlaps the page's top margin.
 const PAGE_TOP_OFFSET = 36;
 
@@ -62,15 +63,14 @@ export const Workspace = observer(function WorkspaceView({openEntry}) {
   const hasHeader =
     !hasKeyboardToolbar || height - keyboardInset >= MIN_HEIGHT_WITH_HEADER;
   const bottomInset = hasKeyboardToolbar ? 0 : bottom;
-  const insets = useMemo(
-    () => ({
-      top: isCompact ? 0 : PAGE_TOP_OFFSET,
-      bottom: hasKeyboardToolbar
-        ? 0
-        : bottom + (isCompact ? TOOLBAR_SPACE : SPACING.xl),
-    }),
-    [isCompact, hasKeyboardToolbar, bottom],
-  );
+  const hasCompactToolbar = isCompact && !hasKeyboardToolbar;
+  const insets = {
+    top: isCompact ? 0 : PAGE_TOP_OFFSET,
+    bottom:
+      bottomInset +
+      (hasCompactToolbar ? TOOLBAR_SPACE : 0) +
+      (openEntry.hasSaveFailed ? PROBLEM_BANNER_SPACE : 0),
+  };
 
   return (
     <View style={styles.fill}>
@@ -96,13 +96,11 @@ export const Workspace = observer(function WorkspaceView({openEntry}) {
               <RegularToolbar openEntry={openEntry} />
             )}
             {!isCompact && <ToolOptions />}
-            <ProblemBanner openEntry={openEntry} />
             <View style={styles.spacer} />
+            <ProblemBanner openEntry={openEntry} />
             <FingerHint openEntry={openEntry} />
             {isCompact && <ToolOptions />}
-            {isCompact && !hasKeyboardToolbar && (
-              <CompactToolbar openEntry={openEntry} />
-            )}
+            {hasCompactToolbar && <CompactToolbar openEntry={openEntry} />}
           </View>
         </View>
         {hasKeyboardToolbar && (

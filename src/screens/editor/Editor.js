@@ -14,39 +14,26 @@ import {Workspace} from '../../components/editor/workspace';
 import {BackHeader} from '../../components/header/back_header';
 import {useStores} from '../../stores/stores_context';
 
-function UnavailableEntry({status, onRestore, onRetry, onLeave}) {
-  switch (status) {
-    case 'trashed':
-      return (
-        <MessageState
-          icon={Trash}
-          title="This entry is in Trash"
-          message="Restore it to read it or keep writing.">
-          <Button label="Restore" onPress={onRestore} />
-        </MessageState>
-      );
-    case 'notFound':
-      return (
-        <MessageState
-          icon={FileQuestionMark}
-          title="This entry is no longer here"
-          message="It may have been deleted on another device.">
-          <Button label="Go back" onPress={onLeave} />
-        </MessageState>
-      );
-    case 'error':
-      return (
-        <MessageState
-          icon={TriangleAlert}
-          title="This entry couldn’t be opened"
-          message="Nothing has been changed. Try again in a moment.">
-          <Button label="Retry" onPress={onRetry} />
-        </MessageState>
-      );
-    default:
-      return <LoadingState label="Opening the page" />;
-  }
-}
+const UNAVAILABLE_STATES = {
+  trashed: {
+    icon: Trash,
+    title: 'This entry is in Trash',
+    message: 'Restore it to read it or keep writing.',
+    actionLabel: 'Restore',
+  },
+  notFound: {
+    icon: FileQuestionMark,
+    title: 'This entry is no longer here',
+    message: 'It may have been deleted on another device.',
+    actionLabel: 'Go back',
+  },
+  error: {
+    icon: TriangleAlert,
+    title: 'This entry didn’t open',
+    message: 'Your writing is untouched. Please try again.',
+    actionLabel: 'Retry',
+  },
+};
 
 export const EditorScreen = observer(function EditorScreenView({
   route,
@@ -76,15 +63,25 @@ export const EditorScreen = observer(function EditorScreenView({
   if (openEntry?.status === 'ready') {
     return <Workspace key={openEntry.entryId} openEntry={openEntry} />;
   }
+  const state = UNAVAILABLE_STATES[openEntry?.status];
+  const actions = {
+    trashed: () => openEntry.restoreFromTrash(),
+    notFound: () => navigation.goBack(),
+    error: () => setAttemptCount(count => count + 1),
+  };
   return (
     <Screen>
       <BackHeader />
-      <UnavailableEntry
-        status={openEntry?.status}
-        onRestore={() => openEntry.restoreFromTrash()}
-        onRetry={() => setAttemptCount(count => count + 1)}
-        onLeave={() => navigation.goBack()}
-      />
+      {state ? (
+        <MessageState {...state}>
+          <Button
+            label={state.actionLabel}
+            onPress={actions[openEntry.status]}
+          />
+        </MessageState>
+      ) : (
+        <LoadingState label="Opening the page" />
+      )}
     </Screen>
   );
 });

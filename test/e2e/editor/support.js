@@ -16,12 +16,19 @@ export const getRadio = (page, name) =>
 export const getMenuItem = (page, name) =>
   page.getByRole('menuitem', {name, exact: true});
 
-/** Returns the open page's box in the window, once it has come to rest. */
-export async function getPageBox(page) {
-  const paper = page.getByTestId('editor-page');
-  await (await paper.elementHandle()).waitForElementState('stable');
-  return paper.boundingBox();
+async function getRestingBox(locator) {
+  await (await locator.elementHandle()).waitForElementState('stable');
+  return locator.boundingBox();
 }
+
+export async function getCentre(locator) {
+  const {x, y, width, height} = await getRestingBox(locator);
+  return {x: Math.round(x + width / 2), y: Math.round(y + height / 2)};
+}
+
+/** Returns the open page's box in the window, once it has come to rest. */
+export const getPageBox = page =>
+  getRestingBox(page.getByTestId('editor-page'));
 
 export async function openNewPage(page, options) {
   await openApp(page, options);
@@ -72,4 +79,14 @@ export const expectNoLineAt = (page, y) => expectLineAt(page, y, false);
 
 export function expectPageNumber(page, number) {
   return expect(page.getByTestId('page-number')).toHaveText(String(number));
+}
+
+/** Runs one statement on a connection of its own, so the app is not notified. */
+export function executeSql(page, sql) {
+  return page.evaluate(async statement => {
+    const connection = await window.dayleaf.services.database.open();
+    const rows = await connection.execute(statement);
+    await connection.close();
+    return rows;
+  }, sql);
 }

@@ -7,6 +7,8 @@ import {useToolCommands} from '../use_tool_commands';
 import {createRadialLayout, findRadialItem} from './radial_layout';
 
 const LONG_PRESS_DURATION_MS = 400;
+// Keeps the release of a long press from pressing the item that opened under it.
+const RELEASE_DEBOUNCE_MS = 200;
 // A long press that moves less than this chooses nothing, and the menu stays open.
 export const MIN_DRAG_DISTANCE = 10;
 
@@ -62,7 +64,11 @@ export function useRadialMenu(openEntry) {
       if (item && !canceled) {
         selectItem(item);
       } else {
-        toolbox.updateRadialMenu({highlightedItem: null, isHeld: false});
+        toolbox.updateRadialMenu({highlightedItem: null});
+        setTimeout(
+          () => toolbox.updateRadialMenu({isHeld: false}),
+          RELEASE_DEBOUNCE_MS,
+        );
       }
     },
   };

@@ -13,7 +13,10 @@ export function KeyboardToolbar({openEntry, keyboardInset}) {
   const {bottom} = useSafeAreaInsets();
   const paddingBottom = Math.max(keyboardInset, bottom) + SPACING.xs;
   return (
-    <View role="toolbar" style={[styles.toolbar, {paddingBottom}]}>
+    <View
+      testID="keyboard-toolbar"
+      role="toolbar"
+      style={[styles.toolbar, {paddingBottom}]}>
       <ModeSwitch openEntry={openEntry} />
       {keyboardInset > 0 ? (
         <IconButton

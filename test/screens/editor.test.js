@@ -1,0 +1,119 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {BackHandler, DeviceEventEmitter, Platform} from 'react-native';
+import {Touchable} from '../../src/components/controls/touchable';
+import {renderApp} from '../support/render_app';
+import {createSqliteDriver} from '../support/sqlite_driver';
+
+// Counts the renders of every control.
+jest.mock('../../src/components/controls/touchable', () => ({
+  Touchable: jest.fn(),
+}));
+const {Touchable: ActualTouchable} = jest.requireActual(
+  '../../src/components/controls/touchable',
+);
+
+const CANVAS_LAYOUT = {x: 0, y: 0, width: 750, height: 1200};
+let connection;
+
+async function openNewPage() {
+  connection = await createSqliteDriver().open();
+  const {registry} = await renderApp({
+    database: {open: async () => connection},
+  });
+  fireEvent.press(
+    (await screen.findAllByRole('button', {name: 'New page'}))[0],
+  );
+  fireEvent(await screen.findByTestId('page-canvas'), 'layout', {
+    nativeEvent: {layout: CANVAS_LAYOUT},
+  });
+  await waitUntilSaved();
+  return registry;
+}
+
+const waitUntilSaved = () => screen.findByText('Saved', {}, {timeout: 10000});
+
+function drawStroke(y) {
+  const stylusView = screen.UNSAFE_getByType('StylusView');
+  ['begin', 'move', 'end'].forEach((phase, index) =>
+    fireEvent(stylusView, 'samples', {
+      phase,
+      samples: [{x: 100 + 20 * index, y, pressure: 0.5, t: 8 * index}],
+    }),
+  );
+}
+
+const pressMode = name => fireEvent.press(screen.getByRole('radio', {name}));
+
+beforeEach(() => Touchable.mockImplementation(ActualTouchable));
+afterEach(() => jest.restoreAllMocks());
+
+test('a stroke and its save render no control again', async () => {
+  await openNewPage();
+  drawStroke(200);
+  await waitUntilSaved();
+  Touchable.mockClear();
+  drawStroke(300);
+  await waitUntilSaved();
+  expect(Touchable).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['ios', 'keyboardWillShow'],
+  ['android', 'keyboardDidShow'],
+])('the toolbar sits above the %s keyboard', async (platform, eventName) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  await openNewPage();
+  pressMode('Type');
+  await act(async () =>
+    DeviceEventEmitter.emit(eventName, {endCoordinates: {height: 300}}),
+  );
+  expect(screen.getByTestId('keyboard-toolbar')).toHaveStyle({
+    paddingBottom: 304,
+  });
+});
+
+test('Android’s back button closes the tool options, then the editor', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const listeners = new Set();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_, listener) => {
+      listeners.add(listener);
+      return {remove: () => listeners.delete(listener)};
+    });
+  const pressBack = () =>
+    act(async () => [...listeners].reverse().some(listener => listener()));
+  await openNewPage();
+  fireEvent.press(screen.getByRole('button', {name: 'Pen'}));
+
+  await pressBack();
+  expect(screen.queryByTestId('tool-options')).toBeNull();
+  expect(screen.getByTestId('page-canvas')).toBeOnTheScreen();
+  await pressBack();
+  expect(screen.queryByTestId('page-canvas')).toBeNull();
+});
+
+test('a render error saves the open page without waiting for the timer', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const registry = await openNewPage();
+  pressMode('Type');
+  // After a failure the timer waits 3 s, which is longer than waitFor does.
+  registry.setState('disk', 'full');
+  fireEvent.changeText(screen.getByLabelText('Page text'), 'last words');
+  await screen.findByText('Not saved', {}, {timeout: 10000});
+  registry.setState('disk', 'available');
+  Touchable.mockImplementation(props => {
+    if (props['aria-label'] === 'Pen') {
+      throw new Error('render failure');
+    }
+    return ActualTouchable(props);
+  });
+  pressMode('Ink');
+
+  await screen.findByText('Something went wrong');
+  await waitFor(async () =>
+    expect(await connection.execute('SELECT typedText FROM pages')).toEqual([
+      {typedText: 'last words'},
+    ]),
+  );
+});
