@@ -44,9 +44,9 @@ function listCommonProblems(providerName) {
       nextStep: 'Free up some space there, and sync will carry on.',
     },
     accountChanged: {
-      title: `A different ${providerName} account is signed in`,
+      title: `Your ${providerName} account has changed`,
       nextStep:
-        'Nothing has been sent to it. Switch back to your earlier account, or use this one.',
+        'Nothing has been sent to the new account. Switch back, or choose to use it.',
       action: {
         label: 'Use this account',
         name: 'acceptAccount',

@@ -5,7 +5,6 @@ import {ActivityIndicator} from 'react-native';
 import {SheetManager} from 'react-native-actions-sheet';
 import {useStores} from '../../stores/stores_context';
 import {useTheme} from '../../theme/theme';
-import {Icon} from '../controls/icon';
 import {Row} from '../controls/row';
 import {Section} from '../controls/section';
 import {SwitchRow} from '../controls/switch_row';
@@ -64,11 +63,10 @@ export const SyncSection = observer(function SyncSection() {
           detail={describeLastSync(sync.lastSyncAt, lifecycle.today)}
           tone="accent"
           aria-busy={isSyncing}
+          trailingIcon={name === 'syncNow' ? RefreshCw : undefined}
           onPress={runAction}>
-          {isSyncing ? (
+          {isSyncing && (
             <ActivityIndicator aria-hidden color={colours.accent} />
-          ) : (
-            <Icon icon={RefreshCw} size={18} tone="accent" />
           )}
         </Row>
       )}

@@ -5,6 +5,9 @@ import {driveAuthorization} from '../drive_authorization';
 
 const REJECTED_PAGE_TOKEN_STATUSES = [400, 404, 410];
 
+/** A directory, such as the app data directory itself, has no `size` and cannot be downloaded. */
+const hasContent = file => file?.size !== undefined;
+
 function ignoreNotFound(error) {
   if (error.code !== 'notFound') {
     throw error;
@@ -76,7 +79,7 @@ export function createDriveSyncStore({baseUrl} = {}) {
   async function listFilePage({changeToken, fileToken}) {
     const {files, nextPageToken} = await listPage('listFiles', fileToken);
     return {
-      objects: files.map(describeFile),
+      objects: files.filter(hasContent).map(describeFile),
       deletedKeys: [],
       cursor: JSON.stringify({changeToken, fileToken: nextPageToken}),
       hasMore: true,
@@ -90,7 +93,7 @@ export function createDriveSyncStore({baseUrl} = {}) {
     ];
     return {
       objects: changes
-        .filter(change => change.file && !change.removed)
+        .filter(change => !change.removed && hasContent(change.file))
         .map(change => describeFile(change.file)),
       deletedKeys: changes
         .filter(change => change.removed)

@@ -96,6 +96,13 @@ export async function startDriveServer({pageSize = 3} = {}) {
       const file = await describeFile(cloud, key);
       changes.push({fileId: key, removed: false, file});
     }
+    if (changes.length > 0) {
+      changes.push({
+        fileId: 'directory',
+        removed: false,
+        file: {id: 'directory'},
+      });
+    }
     const tokenField = page.hasMore ? 'nextPageToken' : 'newStartPageToken';
     return {body: {changes, [tokenField]: page.cursor}};
   }
