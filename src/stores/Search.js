@@ -10,7 +10,9 @@ const listPages = entries => entries.flatMap(entry => entry.pages);
 
 /** A page that stays in the results keeps its thumbnail object, so it is not drawn again. */
 function reuseThumbnails(entries, shownEntries) {
-  const shownPages = new Map(listPages(shownEntries).map(page => [page.id, page]));
+  const shownPages = new Map(
+    listPages(shownEntries).map(page => [page.id, page]),
+  );
   for (const page of listPages(entries)) {
     const shownPage = shownPages.get(page.id);
     if (shownPage?.revision === page.revision) {
@@ -26,7 +28,7 @@ export const Search = PagedList.named('Search')
     collectionId: ALL_PAGES,
     kind: types.maybeNull(types.string),
   })
-  .volatile(() => ({batchSize: 16}))
+  .volatile(() => ({batchSize: 12}))
   .views(self => ({
     get criteria() {
       const {collectionId, kind} = self;
@@ -65,7 +67,11 @@ export const Search = PagedList.named('Search')
         return [];
       }
       const shownEntries = self.entries;
-      const entries = await searchEntries(session, {...criteria, lastEntry, limit});
+      const entries = await searchEntries(session, {
+        ...criteria,
+        lastEntry,
+        limit,
+      });
       reuseThumbnails(entries, shownEntries);
       return entries;
     },

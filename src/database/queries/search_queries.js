@@ -8,58 +8,55 @@ import {
 } from './entry_filters';
 
 const TEXT_MATCHES = "foldedText LIKE ? ESCAPE '\\'";
-const MAX_SORTED_MATCH_COUNT = 300;
+const DATE_ORDER = formatDescendingOrder(DATE_SORT_COLUMNS);
+const ENTRY_COLUMNS = `entries.id, kind, date, createdAt, title,
+  (SELECT name FROM folders WHERE id = folderId) AS folderName,
+  (SELECT text FROM prompts WHERE id = promptId) AS promptText`;
+const PROBED_ENTRY_COUNT = 160;
 
 function createLikePattern(foldedQuery) {
   return `%${foldedQuery.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-/**
- * Returns the `{tables, filter}` that select the entries with matching text.
- * A rare pattern takes one scan of the texts, and its few entries are sorted. A
- * common one ends that scan early; entries are then tested in date order, which
- * stops as soon as a batch is full.
- */
-async function planEntrySelection(session, pattern) {
-  const {matchCount, entryIds} = await session.getRow(
-    `SELECT count(*) AS matchCount, json_group_array(DISTINCT entryId) AS entryIds
-     FROM (SELECT entryId FROM searchTexts WHERE ${TEXT_MATCHES} LIMIT ?)`,
-    [pattern, MAX_SORTED_MATCH_COUNT + 1],
+/** Tests only the newest entries that pass `filter`, and stops once it has `limit`. */
+function probeNewestEntries(session, {pattern, filter, limit}) {
+  return session.execute(
+    `SELECT ${ENTRY_COLUMNS}
+     FROM (SELECT * FROM entries WHERE ${filter.sql}
+           ORDER BY ${DATE_ORDER} LIMIT ${PROBED_ENTRY_COUNT}) AS entries
+     WHERE EXISTS (SELECT 1 FROM searchTexts
+                   WHERE entryId = entries.id AND ${TEXT_MATCHES})
+     ORDER BY ${DATE_ORDER} LIMIT ?`,
+    [...filter.parameters, pattern, limit],
   );
-  if (matchCount <= MAX_SORTED_MATCH_COUNT) {
-    // CROSS JOIN makes SQLite start from the left table.
-    return {
-      tables: 'json_each(?) AS matches CROSS JOIN entries',
-      filter: createFilter('entries.id = matches.value', entryIds),
-    };
-  }
-  return {
-    tables: 'entries',
-    filter: createFilter(
-      `EXISTS (SELECT 1 FROM searchTexts
-               WHERE entryId = entries.id AND ${TEXT_MATCHES})`,
-      pattern,
-    ),
-  };
 }
 
+/** NOT INDEXED and CROSS JOIN make SQLite read the texts once, in storage order. */
+function scanAllTexts(session, {pattern, filter, limit}) {
+  return session.execute(
+    `SELECT ${ENTRY_COLUMNS}
+     FROM (SELECT DISTINCT entryId FROM searchTexts NOT INDEXED WHERE ${TEXT_MATCHES})
+     CROSS JOIN entries ON entries.id = entryId
+     WHERE ${filter.sql} ORDER BY ${DATE_ORDER} LIMIT ?`,
+    [pattern, ...filter.parameters, limit],
+  );
+}
+
+/**
+ * A common pattern fills its batch from the newest entries, which spares sorting
+ * most of the journal. Any other has few matches, and takes one scan.
+ */
 async function listMatchingEntries(session, pattern, options) {
   const {collectionId, kind, lastEntry, limit} = options;
-  const selection = await planEntrySelection(session, pattern);
   const filter = combineFilters([
-    selection.filter,
     createCollectionFilter(collectionId),
     kind && createFilter('kind = ?', kind),
     lastEntry && createKeysetFilter(DATE_SORT_COLUMNS, lastEntry),
   ]);
-  return session.execute(
-    `SELECT entries.id, kind, date, createdAt, title,
-       (SELECT name FROM folders WHERE id = folderId) AS folderName,
-       (SELECT text FROM prompts WHERE id = promptId) AS promptText
-     FROM ${selection.tables} WHERE ${filter.sql}
-     ORDER BY ${formatDescendingOrder(DATE_SORT_COLUMNS)} LIMIT ?`,
-    [...filter.parameters, limit],
-  );
+  const entries = await probeNewestEntries(session, {pattern, filter, limit});
+  return entries.length === limit
+    ? entries
+    : scanAllTexts(session, {pattern, filter, limit});
 }
 
 /** An entry that matches only by its title or prompt contributes its first page. */
