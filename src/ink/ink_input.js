@@ -3,9 +3,10 @@ import {getCentreline} from './centreline';
 import {LiveStroke} from './live_stroke';
 import {isValidPoint} from './stroke';
 
-// A system gesture cancels a contact sooner than this. A later cancellation is
-// an interruption, such as a call, and the writing is kept.
-const INTERRUPTION_THRESHOLD_MS = 500;
+// A contact that lasted and moved this much before it was cancelled was writing
+// that something interrupted. A system gesture is shorter, and a palm is still.
+const MINIMUM_WRITING_DURATION_MS = 500;
+const MINIMUM_WRITING_DISTANCE = 12;
 
 /**
  * Applies one contact at a time, of stylus or finger, to a page's ink. `preview`
@@ -49,6 +50,7 @@ export class InkInput {
       erasedStrokes: [],
       firstPoint: null,
       lastPoint: null,
+      hasMoved: false,
     };
   }
 
@@ -69,6 +71,11 @@ export class InkInput {
     }
     contact.firstPoint ??= validPoints[0];
     contact.lastPoint = validPoints[validPoints.length - 1];
+    contact.hasMoved ||=
+      Math.hypot(
+        contact.lastPoint.x - contact.firstPoint.x,
+        contact.lastPoint.y - contact.firstPoint.y,
+      ) >= MINIMUM_WRITING_DISTANCE;
   }
 
   eraseAlong(points) {
@@ -111,10 +118,8 @@ export class InkInput {
 
   /** Ends a contact that the system took away. */
   cancel() {
-    const duration = this.contact?.lastPoint
-      ? this.contact.lastPoint.t - this.contact.firstPoint.t
-      : 0;
-    if (duration >= INTERRUPTION_THRESHOLD_MS) {
+    const {hasMoved, firstPoint, lastPoint} = this.contact ?? {};
+    if (hasMoved && lastPoint.t - firstPoint.t >= MINIMUM_WRITING_DURATION_MS) {
       this.end();
     } else {
       this.discard();

@@ -70,6 +70,14 @@ test('keeps a long stroke that the system interrupts', () => {
   expect(ink.strokeCount).toBe(1);
 });
 
+test('drops a cancelled contact that rested in one spot', () => {
+  const {input, ink} = beginContact({
+    points: COLUMN.map(point => ({...point, y: 50, t: point.t * 20})),
+  });
+  input.cancel();
+  expect(ink.strokeCount).toBe(0);
+});
+
 test('reports one eraser gesture once, with every stroke that it crossed', () => {
   const strokes = [20, 50, 200].map(y => createRowStroke(y));
   const {input, ink, onErase} = beginContact({tool: ERASER, strokes});

@@ -76,6 +76,7 @@ function PageTextInput({
           autoFocus && caretIndex === null ? {start: end, end} : undefined
         }
         cursorColor={accent}
+        selectionHandleColor={accent}
         selectionColor={`${accent}99`}
         keyboardAppearance={theme.name}
         underlineColorAndroid="transparent"

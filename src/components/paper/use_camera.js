@@ -124,7 +124,6 @@ export function useCamera(viewport) {
         scheduleOnRN(setRegion, next);
       }
     },
-    [viewport],
   );
 
   // Whole pixels keep the ink's bitmaps sharp.
