@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {createFolder} from '../../src/database/operations/folder_operations';
 import {deletePage} from '../../src/database/operations/page_operations';
 import {trashEntry} from '../../src/database/operations/trash_operations';
-import {insertPromptSet} from '../../src/database/queries/backup_queries';
+import {insertPromptSet} from '../../src/database/repositories/prompt_repository';
 import {getPromptId} from '../../src/utils/ids';
 import {createArchive, readJournal, restoreArchive} from './backups';
 import {addEntry, createTestStroke, openJournal, PROMPT} from './journal';
@@ -64,7 +64,7 @@ async function buildJournal({folderNames, entries}) {
     });
     await database.write(async session => {
       if (options.isResponse) {
-        await insertPromptSet(session, prompt);
+        await insertPromptSet(session, {...prompt, prompts: []});
       }
       if (options.hasDeletedPage) {
         await deletePage(session, pages[0].id);

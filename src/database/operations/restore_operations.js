@@ -2,11 +2,7 @@
 // 'added', 'updated', or null if the row did not change.
 import {getDaysLeft} from '../../utils/retention';
 import {applyFieldChanges} from '../field_times';
-import {
-  hasContentCopy,
-  hasPageVersion,
-  insertPromptSet,
-} from '../queries/backup_queries';
+import {hasContentCopy, hasPageVersion} from '../queries/backup_queries';
 import {
   hasSameContent,
   mergeEntries,
@@ -22,7 +18,7 @@ import {
   upsertPage,
 } from '../repositories/page_repository';
 import {upsertPageVersion} from '../repositories/page_version_repository';
-import {insertPrompt} from '../repositories/prompt_repository';
+import {insertPrompt, insertPromptSet} from '../repositories/prompt_repository';
 import {trackChange} from './change_tracking';
 import {keepPageVersion} from './page_version_operations';
 
@@ -120,7 +116,9 @@ function storeSilently(insertRow) {
 export const ROW_RESTORERS = {
   folders: restoreFolder,
   prompts: storeSilently(insertPrompt),
-  promptSets: storeSilently(insertPromptSet),
+  promptSets: storeSilently((session, row) =>
+    insertPromptSet(session, {...row, prompts: []}),
+  ),
   entries: restoreEntry,
   pageVersions: restorePageVersion,
   pages: restorePage,

@@ -53,10 +53,3 @@ export async function hasContentCopy(session, page) {
   );
   return row !== null;
 }
-
-export function insertPromptSet(session, {source, date}) {
-  return session.execute(
-    'INSERT OR IGNORE INTO promptSets (source, date) VALUES (?, ?)',
-    [source, date],
-  );
-}
