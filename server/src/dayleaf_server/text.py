@@ -36,6 +36,12 @@ def extract_stems(text: str) -> frozenset[str]:
     return frozenset(snowballstemmer.stemmer("english").stemWords(words))
 
 
+def find_names(prose: str) -> set[str]:
+    """Return the words that `prose` capitalises in mid-sentence and never writes in lowercase."""
+    words = re.findall(r"(?<=[\w,] )[A-Z]\w+", prose)
+    return {word for word in words if word.lower().removesuffix("s") not in prose}
+
+
 def measure_similarity(first_text: str, second_text: str) -> float:
     """Return the Dice coefficient of the two texts' stems, from 0 (disjoint) to 1 (equal)."""
     first_stems, second_stems = extract_stems(first_text), extract_stems(second_text)

@@ -3,8 +3,10 @@ from datetime import timedelta
 
 import httpx2
 import pytest
+from sqlmodel import select
 
 from dayleaf_server.dates import get_latest_date
+from dayleaf_server.models import Prompt
 from dev.database import connect_to_server, get_database_url
 from dev.sample_feeds import ingest_sample_feeds
 from tests.support.processes import start_module, start_server
@@ -23,6 +25,14 @@ def test_sample_feeds_fill_the_last_30_days(engine, client):
     for age_days in range(32):
         response = client.get(f"/prompts/yesterday/{get_latest_date() - timedelta(age_days)}")
         assert len(response.json()["prompts"]) == 7
+
+
+def test_sample_stories_do_not_repeat_within_30_days(engine, session):
+    ingest_sample_feeds(engine)
+
+    statement = select(Prompt.story_summary).order_by(Prompt.prompt_date.desc()).limit(30 * 7)
+
+    assert len(set(session.exec(statement))) == 30 * 7
 
 
 def test_only_loopback_origins_are_allowed(database_url):

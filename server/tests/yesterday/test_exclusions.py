@@ -23,6 +23,10 @@ from tests.support.stories import HEADLINES, create_story
         ("Moon landing: as it happened", "live blog"),
         ("Dolphins beat the Bears 21-14", "sports result"),
         ("Puffins are vanishing from the coast", "distress"),
+        ("Not one swift came back to the tower", "indirect bad news"),
+        ("Town gathers in silence at the harbour", "indirect bad news"),
+        ("Climber, 27, is found on a ledge", "personal misfortune"),
+        ("Beach reopens after a swimmer is carried off", "aftermath"),
         ("The Earthâ€™s oldest trees are mapped", "unreadable"),
         ("Otters are back", "headline too short"),
         ("Otters are back " * 10, "headline too long"),
@@ -51,7 +55,10 @@ def test_context_excludes_a_calm_headline(fields):
     [
         "Killer whales learn to imitate speech",
         "Award for a warm welcome at the library",
-        "Why otters live in family groups",
+        "Otters love to live in family groups",
+        "Honeybees build healthier hives",
+        "Otters return after forty years",
+        "Swifts are back at last",
         "Dumpling chefs share their favourite folds",
     ],
 )

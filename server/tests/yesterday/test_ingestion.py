@@ -114,8 +114,8 @@ def test_stories_of_one_topic_get_different_questions(engine, session):
     assert len(set(session.exec(select(Prompt.text)))) == 7
 
 
-@pytest.mark.parametrize("suffix", [" | Ada Example", " – in pictures"])
-def test_byline_or_format_label_is_removed_from_the_headline(engine, session, suffix):
-    ingest_document(engine, build_rss([HEADLINES[0] + suffix]))
+@pytest.mark.parametrize("template", ["{} | Ada Example", "{} – in pictures", "Watch: {}"])
+def test_byline_or_format_label_is_removed_from_the_headline(engine, session, template):
+    ingest_document(engine, build_rss([template.format(HEADLINES[0])]))
 
     assert load_headlines(session, 10) == {HEADLINES[0]}

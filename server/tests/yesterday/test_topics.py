@@ -1,3 +1,5 @@
+from itertools import chain
+
 import pytest
 
 from dayleaf_server.yesterday.topics import load_topics, match_topic
@@ -16,8 +18,8 @@ def test_questions_are_short_sentences():
     assert find_malformed_prompts(QUESTIONS) == []
 
 
-def test_questions_have_no_near_duplicates():
-    assert find_near_duplicates(QUESTIONS) == []
+def test_questions_have_no_near_duplicates_in_either_bank(bank):
+    assert find_near_duplicates([*QUESTIONS, *chain(*bank.values())]) == []
 
 
 def test_topic_with_the_most_keywords_is_chosen():
@@ -31,7 +33,7 @@ def test_earliest_keyword_breaks_a_tie():
 
 
 def test_description_confirms_an_ambiguous_keyword():
-    story = create_story("A new star is born", description="Astronomers watched it form.")
+    story = create_story("A new star is born", description="Astronomers saw it by telescope.")
 
     assert match_topic(story).topic.name == "space"
 
@@ -40,10 +42,20 @@ def test_description_confirms_an_ambiguous_keyword():
     ("headline", "description"),
     [
         ("A new star is born", ""),
+        ("A new star is born", "She is over the moon at playing an astronaut."),
+        ("Dolphins will play on Sunday", "The Miami Dolphins travel north."),
+        ("A recipe that works", "The committee met to agree how its rules are drafted. " * 2),
         ("A sea change for accountants", ""),
         ("An unexpected result", "Astronomers used a telescope to see a comet."),
     ],
-    ids=["ambiguous keyword", "idiom", "keywords outside the headline"],
+    ids=[
+        "ambiguous keyword",
+        "weak context",
+        "name",
+        "incidental",
+        "idiom",
+        "context alone",
+    ],
 )
 def test_weak_evidence_gives_no_topic(headline, description):
     assert match_topic(create_story(headline, description=description)) is None

@@ -19,12 +19,18 @@ HEADLINE_PATTERNS = {
     # Control characters, mis-decoded text, and markup that was escaped twice.
     "unreadable": re.compile(r"[\x00-\x1f\x7f-\x9f\ufffd]|â€|Ã[\xa0-\xbf]|&#?\w+;|</?[a-z].*>"),
     "advertising": re.compile(
-        r"[$£€]\s?\d|\d% off|^(the )?(\d+ )?(best|top)\b|^(ad|get|try|order)\b", re.I
+        r"[$£€]\s?\d|\d% off|^(the )?(\d+ )?(best(?! friend)|top)\b|^(ad|get|try|order)\b", re.I
     ),
     "live blog": re.compile(r"^live\b|[-–—:|(]\s*live\b|\blive\s*(:|[!)]?$)", re.I),
     "sports result": re.compile(r"\b\d{1,3}[-–]\d{1,3}\b(?![-–])"),
     # "Ada Example, who mapped the seabed, 1931-2026"
     "death": re.compile(r"\b19\d\d\s?[-–]\s?20\d\d\)?$|^remembering\b", re.I),
+    # News reports give the age of a person who has come to harm: "Hiker, 34, …".
+    "personal misfortune": re.compile(r"[a-z], (aged )?\d{1,2},"),
+    # "After" introduces an incident, unless a period follows: "after forty years".
+    "aftermath": re.compile(
+        r"\bafter\b(?!( \S+){0,3}[ -](day|week|month|year|decade|centur|generation|winter))", re.I
+    ),
 }
 
 

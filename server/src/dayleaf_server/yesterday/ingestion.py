@@ -22,8 +22,9 @@ from dayleaf_server.yesterday.selection import qualify_story
 
 # The opening says what a story is about; a whole article mentions too much else.
 MAX_DESCRIPTION_LENGTH = 500
-# A byline or a format label: "… | Jo Bloggs", "… – in pictures".
-HEADLINE_SUFFIX = re.compile(r" \| .*| [-–—] (in pictures|video|podcast|photo essay)$", re.I)
+FORMAT_LABEL = "(in pictures|listen|photo essay|podcast|video|watch)"
+# A byline or a format label: "… | Jo Bloggs", "… – in pictures", "Watch: …".
+HEADLINE_LABEL = re.compile(rf" \| .*| [-–—] {FORMAT_LABEL}$|^{FORMAT_LABEL}: ", re.I)
 TRACKING_PARAMETER = re.compile(r"utm_|(fbclid|gclid|cmp)=", re.I)
 
 logger = logging.getLogger(__name__)
@@ -52,7 +53,7 @@ def build_story(feed: Feed, item: FeedItem, feed_language: str | None) -> Story:
         url=_remove_tracking_parameters(item.url),
         story_date=item.published_at.date(),
         published_at=item.published_at,
-        headline=HEADLINE_SUFFIX.sub("", item.title),
+        headline=HEADLINE_LABEL.sub("", item.title),
         description=item.description[:MAX_DESCRIPTION_LENGTH],
         categories=item.categories,
         language=item.language or feed_language,

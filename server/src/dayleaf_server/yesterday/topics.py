@@ -7,12 +7,14 @@ from importlib.resources import files
 from importlib.resources.abc import Traversable
 
 from dayleaf_server.models import Story
-from dayleaf_server.text import TermMatcher, split_terms
+from dayleaf_server.text import TermMatcher, find_names, split_terms
 
 KEYWORD_SCORE = 4
 AMBIGUOUS_KEYWORD_SCORE = 2
 MAX_CONTEXT_SCORE = 2
-MIN_TOPIC_SCORE = 3
+# Without a keyword in the headline: its ambiguous keywords plus the keywords of its context.
+MIN_WEAK_KEYWORD_COUNT = 3
+MIN_FULL_DESCRIPTION_WORD_COUNT = 20
 
 
 @dataclass(frozen=True, eq=False)
@@ -24,6 +26,8 @@ class Topic:
     idioms: TermMatcher
     # Whether a story needs no calm term, because the topic rarely carries bad news.
     always_calm: bool
+    # Whether a keyword inside a name, such as a team called the Dolphins, does not count.
+    ignore_names: bool
     questions: list[str]
     # Questions that suit only the headlines that contain one of their cue terms.
     cued_questions: dict[str, TermMatcher]
@@ -50,6 +54,7 @@ def _load_topic(path: Traversable) -> Topic:
         ambiguous_keywords=TermMatcher(split_terms(data["ambiguous_keywords"])),
         idioms=TermMatcher(split_terms(data.get("idioms", ""))),
         always_calm=data.get("always_calm", False),
+        ignore_names=data.get("ignore_names", False),
         questions=data["questions"],
         cued_questions={
             question: TermMatcher(split_terms(cues))
@@ -62,7 +67,7 @@ def match_topic(story: Story) -> TopicMatch | None:
     """Return the topic that fits `story` best, or None if no topic clearly fits."""
     matches = [TopicMatch(topic, _score_topic(topic, story)) for topic in load_topics()]
     return min(
-        (match for match in matches if match.score >= MIN_TOPIC_SCORE),
+        (match for match in matches if match.score > 0),
         # A headline's subject usually comes first, so position breaks a tie.
         key=lambda match: (-match.score, match.topic.keywords.find_first_index(story.headline)),
         default=None,
@@ -70,8 +75,10 @@ def match_topic(story: Story) -> TopicMatch | None:
 
 
 def _score_topic(topic: Topic, story: Story) -> int:
-    """Score the headline, which is all that the reader sees, then add supporting context."""
+    """Score the headline, which is all that the reader sees. Return 0 if the topic does not fit."""
     headline = topic.idioms.remove_terms(story.headline)
+    if topic.ignore_names:
+        headline = TermMatcher(find_names(story.description)).remove_terms(headline)
     keywords = set(topic.keywords.find_terms(headline))
     ambiguous_keywords = set(
         topic.ambiguous_keywords.find_terms(topic.keywords.remove_terms(headline))
@@ -79,8 +86,13 @@ def _score_topic(topic: Topic, story: Story) -> int:
     if not keywords and not ambiguous_keywords:
         return 0
     context = topic.idioms.remove_terms(" ".join([story.description, *story.categories]))
-    context_keywords = set(topic.keywords.find_terms(context)) - keywords
-    if not keywords and not context_keywords:
+    context_keywords = set(topic.keywords.find_terms(context))
+    if not keywords and len(ambiguous_keywords) + len(context_keywords) < MIN_WEAK_KEYWORD_COUNT:
+        return 0
+    # A keyword is incidental if a full description mentions nothing of its topic.
+    if len(story.description.split()) >= MIN_FULL_DESCRIPTION_WORD_COUNT and not (
+        context_keywords or topic.ambiguous_keywords.find_terms(context)
+    ):
         return 0
     return (
         KEYWORD_SCORE * len(keywords)
