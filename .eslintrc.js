@@ -3,7 +3,7 @@ const LAYERS = [
   ['screens'],
   ['components'],
   ['stores'],
-  ['database', 'sync', 'export', 'api'],
+  ['database', 'sync', 'export', 'recognition', 'api'],
   ['ink', 'utils', 'theme'],
 ];
 
