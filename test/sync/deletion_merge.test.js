@@ -167,3 +167,10 @@ test('an earlier version that the trashing device had not seen takes the entry o
   expect((await first.readTexts()).versions).toEqual(['loser']);
   expect(await listTrashFlags(first)).toEqual([false]);
 });
+
+test('a concurrent change of title survives Delete forever, with a blank page', async () => {
+  await second.edit(updateEntry, entryId, {title: 'Renamed'});
+  await deleteForever(first, entryId);
+  await expectTexts([first, second], {pages: [''], versions: []});
+  expect((await first.dump()).entries).toMatchObject([{title: 'Renamed'}]);
+});
