@@ -1,4 +1,4 @@
-import {captureScreen} from '../e2e/support';
+import {captureScreen, setStandInState} from '../e2e/support';
 import {openTab, pressButton} from '../e2e/support/prompts';
 
 const PHONE_AND_TABLET = {sizes: ['smallPhone', 'phone', 'tabletLandscape']};
@@ -10,6 +10,13 @@ async function openPaywall(page) {
 }
 
 captureScreen('paywall', {}, openPaywall);
+
+captureScreen('paywall_loading', PHONE_AND_TABLET, async page => {
+  await page.evaluate(() => {
+    window.dayleaf.services.billing.getProducts = () => new Promise(() => {});
+  });
+  await openPaywall(page);
+});
 
 for (const [purchase, message] of [
   ['cancelled', 'You haven’t been charged'],
@@ -47,12 +54,30 @@ for (const name of ['Terms', 'Privacy']) {
   });
 }
 
+async function showSubscriptionSection(page) {
+  await openTab(page, 'Settings');
+  await page
+    .getByText('Dayleaf Plus')
+    .evaluate(element => element.scrollIntoView({block: 'center'}));
+}
+
 for (const entitlement of ['none', 'active', 'pending', 'expired']) {
   const options = {sizes: ['phone', 'tablet'], entitlement};
-  captureScreen(`subscription_${entitlement}`, options, async page => {
-    await openTab(page, 'Settings');
-    await page
-      .getByText('Dayleaf Plus')
-      .evaluate(element => element.scrollIntoView({block: 'center'}));
-  });
+  captureScreen(
+    `subscription_${entitlement}`,
+    options,
+    showSubscriptionSection,
+  );
 }
+
+captureScreen(
+  'subscription_offline',
+  {sizes: ['phone'], entitlement: 'active'},
+  async page => {
+    await showSubscriptionSection(page);
+    await setStandInState(page, 'billing', 'unreachable');
+    // Setting the state again makes the app check its entitlement.
+    await setStandInState(page, 'entitlement', 'active');
+    await page.getByText('Plus works offline until').waitFor();
+  },
+);

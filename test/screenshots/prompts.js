@@ -1,4 +1,4 @@
-import {captureScreen} from '../e2e/support';
+import {captureScreen, setStandInState} from '../e2e/support';
 import {
   choosePastDay,
   disconnectServer,
@@ -59,6 +59,13 @@ captureScreen('prompts_empty', SUBSCRIBER, async page => {
   await limitPrompts(page, 0);
   await openTab(page, 'Yesterday');
   await page.getByRole('button', {name: 'Retry'}).waitFor();
+});
+
+captureScreen('prompts_storage_full', {sizes: ['phone']}, async page => {
+  await page.getByRole('tab', {name: 'Guided'}).waitFor();
+  await setStandInState(page, 'disk', 'full');
+  await openTab(page, 'Guided');
+  await page.getByText('These prompts couldn’t be opened').waitFor();
 });
 
 captureScreen('prompts_fewer', SUBSCRIBER, async page => {
