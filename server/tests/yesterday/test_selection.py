@@ -43,7 +43,7 @@ def test_cued_question_is_preferred():
 
 
 def test_question_that_shares_a_word_with_the_headline_is_preferred():
-    candidate = qualify_story(create_story("Potters find a lovely material"))
+    candidate = qualify_story(create_story("Potters find a new material"))
 
     assert "material" in choose_question(candidate, PROMPT_DATE, {})
 
