@@ -9,7 +9,7 @@ const SAVE_FAILURE_MESSAGE =
 
 const PAGE_ERROR_MESSAGES = {
   corrupt:
-    'The handwriting on this page can’t be read, so the page is kept exactly as it is. Your other pages are fine.',
+    'The handwriting on this page can’t be read, so the page is kept exactly as it is.',
   newerVersion:
     'This page was written in a newer version of Dayleaf. Update the app to open it. Until then it is kept exactly as it is.',
 };

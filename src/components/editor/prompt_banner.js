@@ -23,6 +23,7 @@ export function PromptBanner({prompt, keyboardInset}) {
       {prompt.storySummary ? (
         <Text variant="caption" tone="textSecondary">
           {prompt.storySummary}
+          {prompt.storyAttribution && ` (${prompt.storyAttribution.publisher})`}
         </Text>
       ) : null}
     </ScrollView>

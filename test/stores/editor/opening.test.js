@@ -93,6 +93,15 @@ test.each([{entryId: 'missing'}, {promptId: '2027-01-11:guided:9'}])(
   },
 );
 
+test('reports pages without their entry as not found', async () => {
+  await context.storePages([{}]);
+  await context.database.read(async session => {
+    await session.execute('PRAGMA foreign_keys = OFF');
+    await session.execute('DELETE FROM entries');
+  });
+  expect((await context.open({entryId: ENTRY.id})).status).toBe('notFound');
+});
+
 test('reports a failed read as an error', async () => {
   await context.storePages([{}]);
   context.registry.setState('disk', 'unreadable');

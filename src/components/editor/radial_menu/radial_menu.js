@@ -91,10 +91,11 @@ const OpenRadialMenu = observer(function OpenRadialMenuView({openEntry, menu}) {
     menu.highlightedItem ?? items.find(item => item.tool === toolbox.tool);
   const position = {left: centre.x - MENU_RADIUS, top: centre.y - MENU_RADIUS};
   const closeMenu = () => toolbox.closeMenus();
+  // While held, the menu may be a resting palm's, so the stylus passes through.
+  const heldStyle = menu.isHeld && styles.inert;
 
   return (
-    // While held, the menu may be a resting palm's, so the stylus passes through.
-    <View style={[StyleSheet.absoluteFill, menu.isHeld && styles.inert]}>
+    <View style={[StyleSheet.absoluteFill, heldStyle]}>
       <GestureDetector gesture={drag}>
         <View
           collapsable={false}
@@ -107,7 +108,8 @@ const OpenRadialMenu = observer(function OpenRadialMenuView({openEntry, menu}) {
             onPress={closeMenu}
             style={StyleSheet.absoluteFill}
           />
-          <Animated.View style={[styles.menu, position, openingStyle]}>
+          <Animated.View
+            style={[styles.menu, heldStyle, position, openingStyle]}>
             <View testID="radial-menu" style={styles.disc}>
               <Text
                 variant="caption"
@@ -117,7 +119,10 @@ const OpenRadialMenu = observer(function OpenRadialMenuView({openEntry, menu}) {
                 {getItemName(activeItem)}
               </Text>
             </View>
-            <View role="menu" aria-label="Tools" style={styles.items}>
+            <View
+              role="menu"
+              aria-label="Tools"
+              style={[styles.items, heldStyle]}>
               {items.map(item => (
                 <RadialItem
                   key={getItemName(item)}

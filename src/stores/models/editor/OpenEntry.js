@@ -57,7 +57,7 @@ export const OpenEntry = types
         self.isStored = true;
       }
       // Saving unsaved work brings back an entry that was trashed or purged.
-      if (self.hasUnsavedWork() || (self.page && !self.isStored)) {
+      if (self.hasUnsavedWork() || (self.entry && !self.isStored)) {
         self.status = 'ready';
       } else if (!entry || !self.page) {
         self.status = 'notFound';
