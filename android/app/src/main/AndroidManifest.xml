@@ -12,7 +12,11 @@
         android:name="android.permission.READ_EXTERNAL_STORAGE"
         tools:node="remove" />
 
-    <!-- allowBackup is true for device transfer. Both rule files keep everything out of cloud backup. -->
+    <!--
+        allowBackup is true for device transfer. Both rule files keep everything out of cloud backup.
+        supportsRtl is false because a mirrored layout swaps left and right, which moves the page
+        away from the stylus coordinates. Right-to-left text is unaffected.
+    -->
     <application
         android:name=".MainApplication"
         android:allowBackup="true"
@@ -20,9 +24,10 @@
         android:fullBackupContent="@xml/full_backup_content"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:supportsRtl">
 
         <activity
             android:name=".MainActivity"
