@@ -7,9 +7,10 @@ import {
   turnSyncOn,
 } from '../e2e/sync/support';
 
+const SIZES = ['smallPhone', 'phone', 'tablet'];
+
 function captureSection(name, options, reachState) {
-  const sizes = ['smallPhone', 'tablet'];
-  captureScreen(`sync_${name}`, {sizes, ...options}, async page => {
+  captureScreen(`sync_${name}`, {sizes: SIZES, ...options}, async page => {
     await reachState(page);
     await getSyncSwitch(page).evaluate(row =>
       row.scrollIntoView({block: 'center'}),
@@ -45,12 +46,8 @@ captureSection('newer_version', {}, async page => {
 });
 captureSection('account_changed', {}, switchAccount);
 
-captureScreen(
-  'sync_account_question',
-  {sizes: ['smallPhone', 'tablet']},
-  async page => {
-    await switchAccount(page);
-    await getSyncAction(page, 'Use this account').click();
-    await page.getByRole('button', {name: 'Upload my journal'}).waitFor();
-  },
-);
+captureScreen('sync_account_question', {sizes: SIZES}, async page => {
+  await switchAccount(page);
+  await getSyncAction(page, 'Use this account').click();
+  await page.getByRole('button', {name: 'Upload my journal'}).waitFor();
+});
