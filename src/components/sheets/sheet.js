@@ -1,6 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import {View} from 'react-native';
-import ActionSheet, {ScrollView, useSheetRef} from 'react-native-actions-sheet';
+import ActionSheet, {
+  useScrollHandlers,
+  useSheetRef,
+} from 'react-native-actions-sheet';
+import {LegacyScrollView} from 'react-native-gesture-handler';
 import {useReducedMotion} from 'react-native-reanimated';
 import {createStylesHook} from '../../theme/theme';
 import {RADII, SPACING} from '../../theme/tokens';
@@ -13,6 +17,15 @@ const MAX_SHEET_WIDTH = 560;
 export function useCloseSheet() {
   const sheetRef = useSheetRef();
   return result => sheetRef.current?.hide(result);
+}
+
+/**
+ * ActionSheet's own ScrollView passes `simultaneousHandlers` to gesture-handler
+ * 3, which ignores it. On a device, the sheet's pan then cancels every scroll.
+ */
+function SheetScrollView(props) {
+  const scrollHandlers = useScrollHandlers();
+  return <LegacyScrollView {...scrollHandlers} bounces={false} {...props} />;
 }
 
 /**
@@ -48,11 +61,11 @@ export function Sheet({
         <IconButton label="Close" icon={X} onPress={() => closeSheet()} />
       </View>
       {isScrollable ? (
-        <ScrollView
+        <SheetScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </SheetScrollView>
       ) : (
         children
       )}
