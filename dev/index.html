@@ -36,6 +36,11 @@
       textarea {
         outline: none;
       }
+      /* A browser scrolls clipped views to reveal the caret; a phone does not. */
+      [data-testid='page-canvas'],
+      [data-testid='page-canvas'] div:has(textarea) {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>

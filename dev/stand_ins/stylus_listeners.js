@@ -18,6 +18,7 @@ function isStylusEvent(event) {
 export function addStylusListeners(element, getHandlers) {
   const forwardedTouches = new Map();
   const blockedPointerIds = new Set();
+  const blockedTouchIds = new Set();
   let stroke = null;
 
   function getPosition(event, bounds = element.getBoundingClientRect()) {
@@ -109,8 +110,18 @@ export function addStylusListeners(element, getHandlers) {
 
   // React Native's responder system listens to touch events, not pointer events.
   function handleTouchStart(event) {
+    for (const {identifier} of event.changedTouches) {
+      blockedTouchIds[stroke ? 'add' : 'delete'](identifier);
+    }
     if (stroke) {
       event.preventDefault();
+      event.stopPropagation();
+    }
+  }
+
+  function handleTouchChange(event) {
+    const touches = [...event.changedTouches];
+    if (touches.every(({identifier}) => blockedTouchIds.has(identifier))) {
       event.stopPropagation();
     }
   }
@@ -122,6 +133,9 @@ export function addStylusListeners(element, getHandlers) {
     pointercancel: handlePointerEnd,
     contextmenu: handleContextMenu,
     touchstart: handleTouchStart,
+    touchmove: handleTouchChange,
+    touchend: handleTouchChange,
+    touchcancel: handleTouchChange,
   });
   return () => {
     removeListeners();

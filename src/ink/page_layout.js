@@ -65,8 +65,8 @@ export function getPageHeight(page, {textLineCount = 0, lowestStrokeTop = 0}) {
 }
 
 /**
- * Returns `{rows, columns}`: the y of each horizontal line, which spans the
- * page's width, and the x of each vertical line, which spans its height.
+ * Returns `{rows, columns}`: the y of each horizontal line, which spans
+ * `rulingWidth`, and the x of each vertical line, which spans the page's height.
  */
 export function getRulingLines(page, rulingStyle, rulingWidth = page.width) {
   const {width, height, lineSpacing} = page;

@@ -14,7 +14,7 @@ const BLANK_PAGE = {
   polylines: [],
 };
 // In view points. Thinner ink would fade away at thumbnail size.
-const MINIMUM_STROKE_WIDTH = 0.35;
+const MINIMUM_STROKE_WIDTH = 0.25;
 const PENCIL_OPACITY = 0.6;
 
 /** An unreadable thumbnail is blank paper until the page's next save. */
