@@ -41,6 +41,7 @@ export async function writeSampleJournal(
   for (const name of new Set(schedule.flatMap(({folder}) => folder ?? []))) {
     folderIds[name] = (await createFolder(session, name)).id;
   }
+  schedule.sort((a, b) => a.date.localeCompare(b.date));
   for (const sample of schedule) {
     const writingTime = new Date(`${sample.date}T${sample.time}`).getTime();
     const pastSession = {...session, time: Math.min(session.time, writingTime)};

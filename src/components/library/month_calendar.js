@@ -17,7 +17,7 @@ import {
 } from '../../utils/dates';
 import {IconButton} from '../controls/icon_button';
 import {Text} from '../controls/text';
-import {DayButton, WeekdayInitial} from './day_button';
+import {DayButton, WeekdayRow, WeekRow} from './calendar_parts';
 
 // Six weeks hold any month, and keep the height constant between months.
 const WEEK_COUNT = 6;
@@ -63,6 +63,16 @@ export function MonthCalendar({today, onSelectDate}) {
     );
   }
 
+  const renderDate = date =>
+    getMonthStart(date) === monthStart && (
+      <DayButton
+        date={date}
+        today={today}
+        hasWriting={writtenDates?.has(date)}
+        onPress={onSelectDate}
+      />
+    );
+
   return (
     <View>
       <View style={styles.navigation}>
@@ -74,28 +84,14 @@ export function MonthCalendar({today, onSelectDate}) {
         {renderStepButton('Next month', ChevronRight, 1)}
         {renderStepButton('Next year', ChevronsRight, 12)}
       </View>
-      <View style={styles.week}>
-        {weeks[0].map(date => (
-          <View key={date} style={styles.column}>
-            <WeekdayInitial date={date} />
-          </View>
-        ))}
-      </View>
+      <WeekdayRow dates={weeks[0]} />
       {weeks.map(week => (
-        <View key={week[0]} style={[styles.week, styles.days]}>
-          {week.map(date => (
-            <View key={date} style={styles.column}>
-              {getMonthStart(date) === monthStart && (
-                <DayButton
-                  date={date}
-                  today={today}
-                  hasWriting={writtenDates?.has(date)}
-                  onPress={onSelectDate}
-                />
-              )}
-            </View>
-          ))}
-        </View>
+        <WeekRow
+          key={week[0]}
+          dates={week}
+          renderDate={renderDate}
+          style={styles.days}
+        />
       ))}
     </View>
   );
@@ -108,7 +104,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
   },
   month: {flex: 1, textAlign: 'center'},
-  week: {flexDirection: 'row'},
   days: {minHeight: TOUCH_TARGET, marginTop: SPACING.xs},
-  column: {flex: 1},
 });

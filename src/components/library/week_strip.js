@@ -5,7 +5,7 @@ import {getWrittenDates} from '../../database/queries/library_queries';
 import {useJournalQuery} from '../../stores/use_journal_query';
 import {SPACING} from '../../theme/tokens';
 import {addCalendarDays} from '../../utils/dates';
-import {DayButton, WeekdayInitial} from './day_button';
+import {DayButton, WeekdayRow, WeekRow} from './calendar_parts';
 
 const DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 
@@ -22,22 +22,22 @@ export function WeekStrip({today, onSelectDate}) {
   );
   return (
     <View style={styles.strip}>
-      {dates.map(date => (
-        <View key={date} style={styles.column}>
-          <WeekdayInitial date={date} />
+      <WeekdayRow dates={dates} />
+      <WeekRow
+        dates={dates}
+        renderDate={date => (
           <DayButton
             date={date}
             today={today}
             hasWriting={writtenDates?.has(date)}
             onPress={onSelectDate}
           />
-        </View>
-      ))}
+        )}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: {flexDirection: 'row', paddingHorizontal: 6, paddingTop: SPACING.xs},
-  column: {flex: 1},
+  strip: {paddingHorizontal: 6, paddingTop: SPACING.xs},
 });

@@ -9,42 +9,27 @@ import {
 
 const TEXT_MATCHES = "foldedText LIKE ? ESCAPE '\\'";
 const DATE_ORDER = formatDescendingOrder(DATE_SORT_COLUMNS);
-const ENTRY_COLUMNS = `entries.id, kind, date, createdAt, title,
-  (SELECT name FROM folders WHERE id = folderId) AS folderName,
-  (SELECT text FROM prompts WHERE id = promptId) AS promptText`;
-const PROBED_ENTRY_COUNT = 160;
+const MANY_MATCHES = 300;
+const PROBED_ENTRY_COUNT = 800;
 
 function createLikePattern(foldedQuery) {
   return `%${foldedQuery.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-/** Tests only the newest entries that pass `filter`, and stops once it has `limit`. */
-function probeNewestEntries(session, {pattern, filter, limit}) {
-  return session.execute(
-    `SELECT ${ENTRY_COLUMNS}
-     FROM (SELECT * FROM entries WHERE ${filter.sql}
-           ORDER BY ${DATE_ORDER} LIMIT ${PROBED_ENTRY_COUNT}) AS entries
-     WHERE EXISTS (SELECT 1 FROM searchTexts
-                   WHERE entryId = entries.id AND ${TEXT_MATCHES})
-     ORDER BY ${DATE_ORDER} LIMIT ?`,
-    [...filter.parameters, pattern, limit],
+/** Returns the ids of all matching entries as JSON, or null if there are many. */
+async function findFewEntryIds(session, pattern) {
+  const {matchCount, entryIds} = await session.getRow(
+    `SELECT count(*) AS matchCount, json_group_array(DISTINCT entryId) AS entryIds
+     FROM (SELECT entryId FROM searchTexts WHERE ${TEXT_MATCHES} LIMIT ?)`,
+    [pattern, MANY_MATCHES],
   );
-}
-
-/** NOT INDEXED and CROSS JOIN make SQLite read the texts once, in storage order. */
-function scanAllTexts(session, {pattern, filter, limit}) {
-  return session.execute(
-    `SELECT ${ENTRY_COLUMNS}
-     FROM (SELECT DISTINCT entryId FROM searchTexts NOT INDEXED WHERE ${TEXT_MATCHES})
-     CROSS JOIN entries ON entries.id = entryId
-     WHERE ${filter.sql} ORDER BY ${DATE_ORDER} LIMIT ?`,
-    [pattern, ...filter.parameters, limit],
-  );
+  return matchCount < MANY_MATCHES ? entryIds : null;
 }
 
 /**
- * A common pattern fills its batch from the newest entries, which spares sorting
- * most of the journal. Any other has few matches, and takes one scan.
+ * A rare pattern takes one scan of the texts. A common one ends that scan early
+ * and fills its batch from the newest entries, which spares sorting most of the
+ * journal. Only one that is common in older entries alone needs a second scan.
  */
 async function listMatchingEntries(session, pattern, options) {
   const {collectionId, kind, lastEntry, limit} = options;
@@ -53,10 +38,39 @@ async function listMatchingEntries(session, pattern, options) {
     kind && createFilter('kind = ?', kind),
     lastEntry && createKeysetFilter(DATE_SORT_COLUMNS, lastEntry),
   ]);
-  const entries = await probeNewestEntries(session, {pattern, filter, limit});
-  return entries.length === limit
-    ? entries
-    : scanAllTexts(session, {pattern, filter, limit});
+
+  // `matchesSql` selects `entryId`. CROSS JOIN makes SQLite start from it.
+  const sortMatches = (matchesSql, parameters) =>
+    session.execute(
+      `SELECT entries.id, kind, date, createdAt, title,
+         (SELECT name FROM folders WHERE id = folderId) AS folderName,
+         (SELECT text FROM prompts WHERE id = promptId) AS promptText
+       FROM (${matchesSql}) CROSS JOIN entries ON entries.id = entryId
+       WHERE ${filter.sql} ORDER BY ${DATE_ORDER} LIMIT ?`,
+      [...parameters, ...filter.parameters, limit],
+    );
+
+  const entryIds = await findFewEntryIds(session, pattern);
+  if (entryIds !== null) {
+    return sortMatches('SELECT value AS entryId FROM json_each(?)', [entryIds]);
+  }
+  const newestEntries = await sortMatches(
+    `SELECT id AS entryId
+     FROM (SELECT id, date, createdAt FROM entries WHERE ${filter.sql}
+           ORDER BY ${DATE_ORDER} LIMIT ${PROBED_ENTRY_COUNT}) AS entries
+     WHERE EXISTS (SELECT 1 FROM searchTexts
+                   WHERE searchTexts.entryId = entries.id AND ${TEXT_MATCHES})
+     ORDER BY ${DATE_ORDER} LIMIT ?`,
+    [...filter.parameters, pattern, limit],
+  );
+  if (newestEntries.length === limit) {
+    return newestEntries;
+  }
+  // NOT INDEXED keeps DISTINCT from reading the texts out of storage order.
+  return sortMatches(
+    `SELECT DISTINCT entryId FROM searchTexts NOT INDEXED WHERE ${TEXT_MATCHES}`,
+    [pattern],
+  );
 }
 
 /** An entry that matches only by its title or prompt contributes its first page. */

@@ -7,8 +7,7 @@ import {Touchable} from '../controls/touchable';
 
 const MAX_FONT_SCALE = 1.3;
 
-/** The initial of the weekday of `date`, above a column of DayButtons. */
-export function WeekdayInitial({date}) {
+function WeekdayInitial({date}) {
   const styles = useStyles();
   return (
     <Text
@@ -19,6 +18,30 @@ export function WeekdayInitial({date}) {
       style={styles.initial}>
       {formatCalendarDate(date, 'EEEEE')}
     </Text>
+  );
+}
+
+/** Seven equal columns; `renderDate` fills the column of each of `dates`. */
+export function WeekRow({dates, renderDate, style}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.week, style]}>
+      {dates.map(date => (
+        <View key={date} style={styles.column}>
+          {renderDate(date)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The initials of the weekdays of `dates`, above rows of DayButtons. */
+export function WeekdayRow({dates}) {
+  return (
+    <WeekRow
+      dates={dates}
+      renderDate={date => <WeekdayInitial date={date} />}
+    />
   );
 }
 
@@ -51,6 +74,8 @@ export function DayButton({date, today, hasWriting, onPress}) {
 }
 
 const useStyles = createStylesHook(colours => ({
+  week: {flexDirection: 'row'},
+  column: {flex: 1},
   initial: {fontSize: 11, textAlign: 'center'},
   day: {minHeight: TOUCH_TARGET, alignItems: 'center', gap: 3, paddingTop: 2},
   circle: {
