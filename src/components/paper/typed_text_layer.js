@@ -130,6 +130,7 @@ export function TypedTextLayer({
   return (
     <RuledText
       testID="page-text"
+      aria-disabled={isDimmed}
       pageLayout={pageLayout}
       style={style}
       onLineCount={onLineCount}>
