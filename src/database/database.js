@@ -1,5 +1,6 @@
 import {CodedError} from '../utils/coded_error';
 import {createId as createRandomId} from '../utils/ids';
+import {createTaskQueue} from '../utils/task_queue';
 import {MIGRATIONS} from './migrations';
 
 async function runTransaction(connection, task) {
@@ -39,13 +40,7 @@ async function migrateSchema(connection) {
 
 function createDatabase(connection, {getTime, createId}) {
   const listeners = new Set();
-  let lastTask = Promise.resolve();
-
-  function enqueueTask(task) {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => {});
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   function createSession() {
     return {
