@@ -16,6 +16,11 @@ export function PromptCard({prompt, status, onPress}) {
   const isCompact = useIsCompact();
   const {text, storySummary, storyAttribution, response} = prompt;
   const padding = isCompact ? SPACING.lg : SPACING.xl;
+  const buttonPadding = {
+    paddingHorizontal: padding,
+    paddingTop: padding - 2,
+    paddingBottom: storyAttribution ? 0 : padding - 2,
+  };
   const label = [describePromptStatus(status), storySummary, text]
     .filter(Boolean)
     .join('. ');
@@ -25,11 +30,7 @@ export function PromptCard({prompt, status, onPress}) {
         testID="prompt-card"
         aria-label={label}
         onPress={onPress}
-        style={[
-          styles.button,
-          {paddingHorizontal: padding, paddingVertical: padding - 2},
-          storyAttribution && styles.buttonAboveCredit,
-        ]}>
+        style={[styles.button, buttonPadding]}>
         <View style={styles.question}>
           <View style={styles.questionText}>
             <PromptStatus status={status} />
@@ -69,7 +70,6 @@ const useStyles = createStylesHook(colours => ({
   card: {flexGrow: 1},
   largeCard: {minHeight: 168},
   button: {flexGrow: 1, gap: SPACING.md},
-  buttonAboveCredit: {paddingBottom: 0},
   question: {flexGrow: 1, flexDirection: 'row', gap: SPACING.md},
   questionText: {flex: 1, gap: 6},
   largePrompt: {fontSize: 20, lineHeight: 29},
