@@ -26,9 +26,6 @@ export function createSyncScheduler(runSync) {
   }
 
   function getNextDelay() {
-    if (isRunRequested) {
-      return 0;
-    }
     if (failureCount > 0) {
       const delayMs = MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1);
       return Math.min(delayMs, MAX_RETRY_DELAY_MS) * (1 + Math.random() / 4);
@@ -53,7 +50,11 @@ export function createSyncScheduler(runSync) {
       retryAfterTime = Date.now() + (error.retryAfterMs ?? 0);
     }
     isRunning = false;
-    scheduleRun(getNextDelay());
+    if (isRunRequested) {
+      requestRun();
+    } else {
+      scheduleRun(getNextDelay());
+    }
   }
 
   // Not through a timer, which Android suspends as the app enters the background.
