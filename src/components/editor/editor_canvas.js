@@ -42,11 +42,6 @@ export const EditorCanvas = observer(function EditorCanvasView({
     }
   }
 
-  function handleFingerDrag() {
-    toolbox.closeMenus();
-    input.reportFingerDrag();
-  }
-
   function handleStylusAction({x, y, action}) {
     if (action !== 'showPalette') {
       toolbox.applyStylusAction(action);
@@ -60,7 +55,11 @@ export const EditorCanvas = observer(function EditorCanvasView({
   }
 
   return (
-    <View ref={viewRef} collapsable={false} style={styles.canvas}>
+    <View
+      ref={viewRef}
+      collapsable={false}
+      onTouchStart={() => toolbox.closeMenus()}
+      style={styles.canvas}>
       <PageCanvas
         ref={canvasRef}
         page={createCanvasPage(page, pageIndex + 1)}
@@ -76,7 +75,7 @@ export const EditorCanvas = observer(function EditorCanvasView({
         onStrokeProgress={handleStrokeProgress}
         onTextChange={(text, pageId) => openEntry.setText(pageId, text)}
         onTurnPage={step => openEntry.goToPage(openEntry.pageIndex + step)}
-        onFingerDrag={handleFingerDrag}
+        onFingerDrag={input.reportFingerDrag}
         onStylusContact={input.setStylusDown}
         onSqueeze={handleStylusAction}
         onDoubleTap={handleStylusAction}

@@ -84,6 +84,14 @@ test('a stroke closes the tool options and is drawn', async ({page}) => {
   await expectLineAt(page, 100);
 });
 
+test('a finger on the page closes the tool options', async ({page}) => {
+  await openNewPage(page);
+  await getButton(page, 'Pen').tap();
+  await expect(page.getByTestId('tool-options')).toBeVisible();
+  await page.touchscreen.tap(200, 150);
+  await expect(page.getByTestId('tool-options')).toBeHidden();
+});
+
 test('a double tap of the stylus switches to the eraser', async ({page}) => {
   await openNewPage(page);
   await page.mouse.click(200, 300, {button: 'middle'});
