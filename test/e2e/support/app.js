@@ -1,8 +1,10 @@
 import {test} from './fixtures';
+import {emulateFontScale} from './font_scale';
 
 export const SIZES = {
   smallPhone: {width: 360, height: 740},
   phone: {width: 390, height: 844},
+  phoneLandscape: {width: 844, height: 390},
   tablet: {width: 820, height: 1180},
   tabletLandscape: {width: 1180, height: 820},
 };
@@ -12,13 +14,16 @@ async function waitForApp(page) {
 }
 
 /**
- * Opens the preview. `size` is a key of SIZES; the other options are its query
- * parameters, such as `journal: 'sample'` or `disk: 'full'`.
+ * Opens the preview. `size` is a key of SIZES and `fontScale` the system's text
+ * size; the other options are query parameters, such as `journal: 'sample'`.
  */
 export async function openApp(
   page,
-  {size = 'phone', colourScheme, ...query} = {},
+  {size = 'phone', colourScheme, fontScale, ...query} = {},
 ) {
+  if (fontScale) {
+    await emulateFontScale(page, fontScale);
+  }
   await page.setViewportSize(SIZES[size]);
   await page.emulateMedia({colorScheme: colourScheme});
   await page.goto(`/?${new URLSearchParams({panel: 'hidden', ...query})}`);

@@ -5,6 +5,7 @@ import {SIZES, openApp} from './app';
 import {test} from './fixtures';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../build/screenshots');
+const DEFAULT_SIZES = ['smallPhone', 'phone', 'tablet', 'tabletLandscape'];
 const COLOUR_SCHEMES = ['light', 'dark'];
 // Reanimated's springs run in JavaScript, where Playwright cannot observe them.
 const ANIMATION_DURATION_MS = 600;
@@ -40,8 +41,8 @@ async function writeContactSheet(browser, name) {
   await page.setContent(`
     <style>
       body { margin: 0; padding: 6px; width: max-content; background: #808080 }
-      div { display: flex }
-      img { height: 660px; margin: 6px }
+      div { display: flex; align-items: start }
+      img { max-height: 660px; max-width: 950px; margin: 6px }
     </style>
     <div>${rows.join('</div><div>')}</div>
   `);
@@ -58,7 +59,7 @@ async function writeContactSheet(browser, name) {
  */
 export function captureScreen(
   name,
-  {sizes = Object.keys(SIZES), ...options},
+  {sizes = DEFAULT_SIZES, ...options},
   showScreen,
 ) {
   const isCapturing = () => test.info().project.name === 'screenshots';
