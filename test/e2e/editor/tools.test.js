@@ -101,7 +101,8 @@ test('a double tap of the stylus switches to the eraser', async ({page}) => {
 test('the finger hint turns on drawing with a finger', async ({page}) => {
   const box = await openNewPage(page);
   await dragFinger(page, {x: 200, y: 300}, {x: 200, y: 360});
-  await getButton(page, 'Draw with finger').tap();
+  // Chromium sends no click for a tap that closely follows a fling.
+  await getButton(page, 'Draw with finger').click();
   await dragFinger(page, {x: 60, y: box.y + 200}, {x: 260, y: box.y + 200});
   await expectLineAt(page, 200);
 });
