@@ -13,7 +13,11 @@ export const Journal = observer(function JournalView() {
   const {editor, lock} = useStores();
   return (
     <>
-      <View aria-hidden={lock.isLocked} style={styles.content}>
+      {/* A view that is flattened only while unlocked would move the native stack. */}
+      <View
+        collapsable={false}
+        aria-hidden={lock.isLocked}
+        style={styles.content}>
         <ErrorBoundary
           FallbackComponent={CrashScreen}
           onError={() => editor.flush()}>

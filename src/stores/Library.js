@@ -37,7 +37,7 @@ export const Library = EntryList.named('Library').actions(self => {
       onCommit?.(result, notices);
       return true;
     } catch {
-      notices.show(SAVE_FAILURE_MESSAGE);
+      notices.showFailure(SAVE_FAILURE_MESSAGE);
       return false;
     }
   }

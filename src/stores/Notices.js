@@ -9,13 +9,23 @@ export const Notices = types
   .volatile(() => ({current: null}))
   .actions(self => {
     let dismissalTimer;
+
+    function setNotice(notice) {
+      self.dismiss();
+      self.current = notice;
+      dismissalTimer = setTimeout(self.dismiss, NOTICE_DURATION_MS);
+      AccessibilityInfo.announceForAccessibility(notice.message);
+    }
+
     return {
       /** `action`, if given, is `{label, onPress}`. */
       show(message, action) {
-        self.dismiss();
-        self.current = {message, action};
-        dismissalTimer = setTimeout(self.dismiss, NOTICE_DURATION_MS);
-        AccessibilityInfo.announceForAccessibility(message);
+        setNotice({message, action});
+      },
+
+      /** Also appears inside an open sheet. */
+      showFailure(message) {
+        setNotice({message, isFailure: true});
       },
 
       runAction() {

@@ -89,7 +89,9 @@ export const Settings = types
         assignFields({fieldTimes});
         const {notices} = getRoot(self);
         saveSettings().catch(() =>
-          notices.show('Your settings couldn’t be saved. Storage may be full.'),
+          notices.showFailure(
+            'Your settings couldn’t be saved. Storage may be full.',
+          ),
         );
       },
 

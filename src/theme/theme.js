@@ -1,5 +1,10 @@
 import {StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
-import {COMPACT_WIDTH, DARK_COLOURS, LIGHT_COLOURS} from './tokens';
+import {
+  COMPACT_WIDTH,
+  DARK_COLOURS,
+  LIGHT_COLOURS,
+  SHORT_HEIGHT,
+} from './tokens';
 
 const LIGHT_THEME = {name: 'light', isDark: false, colours: LIGHT_COLOURS};
 const DARK_THEME = {name: 'dark', isDark: true, colours: DARK_COLOURS};
@@ -21,4 +26,8 @@ export function createStylesHook(buildStyles) {
 
 export function useIsCompact() {
   return useWindowDimensions().width < COMPACT_WIDTH;
+}
+
+export function useIsShort() {
+  return useWindowDimensions().height < SHORT_HEIGHT;
 }

@@ -41,10 +41,11 @@ export const FONTS = {
   sansSemiBold: 'Inter-SemiBold',
 };
 
+// Literata's descenders are clipped below a line height of 1.4.
 export const TEXT_VARIANTS = {
-  title: {fontFamily: FONTS.serifSemiBold, fontSize: 30, lineHeight: 38},
-  heading: {fontFamily: FONTS.serifSemiBold, fontSize: 22, lineHeight: 29},
-  name: {fontFamily: FONTS.serifSemiBold, fontSize: 17, lineHeight: 23},
+  title: {fontFamily: FONTS.serifSemiBold, fontSize: 30, lineHeight: 42},
+  heading: {fontFamily: FONTS.serifSemiBold, fontSize: 22, lineHeight: 31},
+  name: {fontFamily: FONTS.serifSemiBold, fontSize: 17, lineHeight: 24},
   prompt: {fontFamily: FONTS.serif, fontSize: 17, lineHeight: 24},
   body: {fontFamily: FONTS.sans, fontSize: 15, lineHeight: 21},
   label: {fontFamily: FONTS.sansMedium, fontSize: 15, lineHeight: 21},
@@ -57,6 +58,17 @@ export const TEXT_VARIANTS = {
     letterSpacing: 0.8,
     textTransform: 'uppercase',
   },
+};
+
+/**
+ * How far text follows the system text size. `limited` is for text that shares
+ * one line with other controls, as in a bar.
+ */
+export const MAX_FONT_SCALES = {
+  body: 2,
+  heading: 1.6,
+  title: 1.2,
+  limited: 1.3,
 };
 
 export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
@@ -75,3 +87,6 @@ export const READABLE_WIDTH = 640;
 
 /** Windows narrower than this use the phone layout. */
 export const COMPACT_WIDTH = 600;
+
+/** Windows shorter than this, such as a phone in landscape, use shallower bars and rows. */
+export const SHORT_HEIGHT = 480;

@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+export const SOURCE_NAMES = {guided: 'Guided', yesterday: 'Yesterday'};
+
 /** The size of a full set, by source. */
 export const PROMPT_COUNTS = {guided: 5, yesterday: 7};
 

@@ -36,6 +36,8 @@ captureScreen('locked', {}, async page => {
   await page.getByText('Dayleaf is locked').waitFor();
 });
 
-captureScreen('launch_failure', {disk: 'unreadable'}, page =>
-  page.getByText('Your journal couldn’t be opened').waitFor(),
-);
+captureScreen('legal_acknowledgements', {sizes: ['phone']}, async page => {
+  await openSettings(page);
+  await page.getByRole('button', {name: 'Acknowledgements'}).click();
+  await page.getByText('Hershey Fonts').waitFor();
+});

@@ -22,6 +22,7 @@ export function EntryLocation({entry, detail, hasIcon = true}) {
       <Text
         variant="caption"
         tone="textSecondary"
+        isScaleLimited
         numberOfLines={1}
         style={styles.locationName}>
         {name}
@@ -29,6 +30,7 @@ export function EntryLocation({entry, detail, hasIcon = true}) {
       <Text
         variant="caption"
         tone="textSecondary"
+        isScaleLimited
         numberOfLines={1}
         style={styles.locationDetail}>
         · {detail}

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useStores} from '../../stores/stores_context';
 import {SPACING} from '../../theme/tokens';
-import {LongPressMenu} from '../library/long_press_menu';
+import {LongPressMenu} from '../controls/long_press_menu';
 import {SwipeToTrash} from '../library/swipe_to_trash';
+import {showSheet} from '../sheets/show_sheet';
 import {EntryCard, EntryTile} from './entry_card';
 
 export const TILE_MARGIN = SPACING.md;
@@ -21,10 +21,12 @@ export const EntryCell = memo(function EntryCellView({
   const navigation = useNavigation();
   const entryId = entry.id;
   const trashEntry = () => library.trashEntry(entryId);
-  const showSheet = id => SheetManager.show(id, {payload: {entryId}});
   const menuItems = [
-    {title: 'Move to folder', onPress: () => showSheet('move-to-folder')},
-    {title: 'Export', onPress: () => showSheet('export')},
+    {
+      title: 'Move to folder',
+      onPress: () => showSheet('move-to-folder', {entryId}),
+    },
+    {title: 'Export', onPress: () => showSheet('export', {entryId})},
     {title: 'Move to Trash', onPress: trashEntry, isDestructive: true},
   ];
   const contentProps = {

@@ -1,7 +1,6 @@
-import Compass from 'lucide-react-native/icons/compass';
 import Folder from 'lucide-react-native/icons/folder';
 import Inbox from 'lucide-react-native/icons/inbox';
-import Newspaper from 'lucide-react-native/icons/newspaper';
+import {COLLECTION_NAMES, UNFILED} from '../../utils/collections';
 import {
   formatLongDate,
   formatShortDate,
@@ -9,12 +8,7 @@ import {
   toCalendarDate,
 } from '../../utils/dates';
 import {formatCount} from '../../utils/format_count';
-
-const UNFILED_LOCATIONS = {
-  journal: {name: 'Unfiled', icon: Inbox},
-  guided: {name: 'Guided', icon: Compass},
-  yesterday: {name: 'Yesterday', icon: Newspaper},
-};
+import {SOURCE_LABELS} from '../prompts/source_labels';
 
 /** An entry is named by its title, else by its prompt, else by its date. */
 export function getEntryName(entry, today) {
@@ -23,9 +17,13 @@ export function getEntryName(entry, today) {
 
 /** Returns `{name, icon}` of the entry's folder or, for an unfiled response, its source. */
 export function getEntryLocation(entry) {
-  return entry.folderName === null
-    ? UNFILED_LOCATIONS[entry.kind]
-    : {name: entry.folderName, icon: Folder};
+  if (entry.folderName !== null) {
+    return {name: entry.folderName, icon: Folder};
+  }
+  const source = SOURCE_LABELS[entry.kind];
+  return source
+    ? {name: source.title, icon: source.icon}
+    : {name: COLLECTION_NAMES[UNFILED], icon: Inbox};
 }
 
 /** The line below the name. It does not repeat a date that is the name. */

@@ -1,8 +1,8 @@
 import Palette from 'lucide-react-native/icons/palette';
 import {StyleSheet, View} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {IconButton} from '../controls/icon_button';
 import {Swatch} from '../controls/swatch';
+import {showSheet} from '../sheets/show_sheet';
 
 /** A wrapping group of swatches for `colours`, with `colour` selected. */
 export function SwatchGroup({label, colours, colour, onChange, children}) {
@@ -31,8 +31,10 @@ export function ColourChoices({
   onChange,
 }) {
   async function pickColour() {
-    const pickedColour = await SheetManager.show('colour-picker', {
-      payload: {title: label, colour, presets},
+    const pickedColour = await showSheet('colour-picker', {
+      title: label,
+      colour,
+      presets,
     });
     if (pickedColour) {
       onChange(pickedColour);

@@ -17,7 +17,7 @@ export function Banner({icon, message, action, isError = false, style}) {
       <Text variant="caption" style={styles.message}>
         {message}
       </Text>
-      {action && <Button variant="plain" {...action} />}
+      {action && <Button variant="plain" isScaleLimited {...action} />}
     </View>
   );
 }

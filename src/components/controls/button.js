@@ -12,12 +12,13 @@ const TONES = {
   danger: 'onDanger',
 };
 
-/** `variant` is 'primary', 'secondary', 'plain' or 'danger'. */
+/** `variant` is 'primary', 'secondary', 'plain' or 'danger'. `isScaleLimited` is as for Text. */
 export function Button({
   label,
   icon,
   variant = 'primary',
   isBusy = false,
+  isScaleLimited = false,
   onPress,
   style,
   ...props
@@ -34,7 +35,11 @@ export function Button({
       {...props}>
       {isBusy && <ActivityIndicator aria-hidden color={colours[tone]} />}
       {icon && !isBusy && <Icon icon={icon} size={18} tone={tone} />}
-      <Text variant="button" tone={tone} style={styles.label}>
+      <Text
+        variant="button"
+        tone={tone}
+        isScaleLimited={isScaleLimited}
+        style={styles.label}>
         {label}
       </Text>
     </Touchable>

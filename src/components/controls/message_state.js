@@ -35,8 +35,8 @@ export function LoadingState({label = 'Loading'}) {
   const styles = useStyles();
   const {colours} = useTheme();
   return (
-    <View style={styles.state}>
-      <ActivityIndicator aria-label={label} color={colours.textSecondary} />
+    <View accessible role="progressbar" aria-label={label} style={styles.state}>
+      <ActivityIndicator aria-hidden color={colours.textSecondary} />
     </View>
   );
 }

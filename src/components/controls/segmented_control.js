@@ -25,7 +25,7 @@ export function SegmentedControl({label, options, value, onChange, style}) {
                 variant="label"
                 tone={isSelected ? 'text' : 'textSecondary'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                isScaleLimited
                 style={styles.label}>
                 {option.label}
               </Text>

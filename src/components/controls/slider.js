@@ -11,7 +11,8 @@ export function LengthSlider({label, value, min, max, step, onChange}) {
   return (
     <View style={styles.control}>
       <NativeSlider
-        aria-label={label}
+        // Only core components translate aria-label on a device.
+        accessibilityLabel={label}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}

@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStores} from '../../stores/stores_context';
 import {createStylesHook} from '../../theme/theme';
 import {RADII, SHADOWS, SPACING} from '../../theme/tokens';
+import {useKeyboardInset} from '../editor/use_keyboard_inset';
 import {Button} from './button';
 import {Text} from './text';
 
@@ -14,20 +15,23 @@ const BOTTOM_OFFSET = 96;
 export const Snackbar = observer(function SnackbarView() {
   const {notices} = useStores();
   const styles = useStyles();
-  const {bottom} = useSafeAreaInsets();
+  const safeArea = useSafeAreaInsets();
+  const keyboardInset = useKeyboardInset();
   if (!notices.current) {
     return null;
   }
   const {message, action} = notices.current;
+  const bottom = Math.max(safeArea.bottom, keyboardInset) + BOTTOM_OFFSET;
   return (
-    <View style={[styles.container, {bottom: bottom + BOTTOM_OFFSET}]}>
-      <View role="status" aria-live="polite" style={styles.snackbar}>
+    <View style={[styles.container, {bottom}]}>
+      <View role="status" style={styles.snackbar}>
         <Text style={styles.message}>{message}</Text>
         {action && (
           <Button
             variant="plain"
+            isScaleLimited
             label={action.label}
-            onPress={notices.runAction}
+            onPress={() => notices.runAction()}
           />
         )}
       </View>

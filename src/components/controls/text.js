@@ -1,17 +1,24 @@
 import {Text as NativeText} from 'react-native';
 import {createStylesHook} from '../../theme/theme';
-import {TEXT_VARIANTS} from '../../theme/tokens';
+import {MAX_FONT_SCALES, TEXT_VARIANTS} from '../../theme/tokens';
 
-const MAX_FONT_SCALE = 2;
-const MAX_TITLE_FONT_SCALE = 1.4;
-
-/** `variant` is a key of TEXT_VARIANTS and `tone` a key of the theme's colours. */
-export function Text({variant = 'body', tone = 'text', style, ...props}) {
+/**
+ * `variant` is a key of TEXT_VARIANTS and `tone` a key of the theme's colours.
+ * `isScaleLimited` is for text that shares a line with other controls.
+ */
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  isScaleLimited = false,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={
-        variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE
+        MAX_FONT_SCALES[isScaleLimited ? 'limited' : variant] ??
+        MAX_FONT_SCALES.body
       }
       style={[styles[variant], styles[tone], style]}
       {...props}

@@ -1,6 +1,6 @@
 import {TextInput, View} from 'react-native';
 import {createStylesHook, useTheme} from '../../theme/theme';
-import {FONTS, RADII, SPACING} from '../../theme/tokens';
+import {FONTS, MAX_FONT_SCALES, RADII, SPACING} from '../../theme/tokens';
 import {Text} from './text';
 
 /** A labelled input with its `error` below it. */
@@ -16,7 +16,7 @@ export function TextField({label, error, style, ...props}) {
         aria-label={label}
         placeholderTextColor={colours.textSecondary}
         selectionColor={colours.accent}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.body}
         style={[styles.input, error && styles.invalidInput]}
         {...props}
       />

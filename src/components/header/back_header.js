@@ -1,20 +1,16 @@
-import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../theme/tokens';
 import {IconButton} from '../controls/icon_button';
 import {Text} from '../controls/text';
+import {useGoBack} from './use_go_back';
 
 /** A pushed screen's header; `children` follow the optional `title`. */
 export function BackHeader({title, children}) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <View style={styles.header}>
-      <IconButton
-        label="Back"
-        icon={ChevronLeft}
-        onPress={() => navigation.goBack()}
-      />
+      <IconButton label="Back" icon={ChevronLeft} onPress={goBack} />
       {title && (
         <Text
           role="heading"

@@ -1,14 +1,16 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsShort} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 import {Text} from '../controls/text';
 
 /** A tab's large title with `overline` above it; `children` are trailing controls. */
 export function ScreenHeader({title, overline, style, children}) {
+  const isShort = useIsShort();
   return (
-    <View style={[styles.header, style]}>
+    <View style={[styles.header, style, isShort && styles.shortHeader]}>
       <View style={styles.titles}>
         {overline && (
-          <Text variant="overline" tone="textSecondary">
+          <Text variant="overline" tone="textSecondary" isScaleLimited>
             {overline}
           </Text>
         )}
@@ -23,7 +25,7 @@ export function ScreenHeader({title, overline, style, children}) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 78,
+    minHeight: 82,
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: SPACING.sm,
@@ -31,5 +33,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
+  shortHeader: {minHeight: 0, paddingTop: SPACING.sm},
   titles: {flex: 1},
 });

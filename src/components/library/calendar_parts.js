@@ -5,8 +5,6 @@ import {formatCalendarDate, formatLongDate} from '../../utils/dates';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
 
-const MAX_FONT_SCALE = 1.3;
-
 function WeekdayInitial({date}) {
   const styles = useStyles();
   return (
@@ -14,7 +12,7 @@ function WeekdayInitial({date}) {
       aria-hidden
       variant="caption"
       tone="textSecondary"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      isScaleLimited
       style={styles.initial}>
       {formatCalendarDate(date, 'EEEEE')}
     </Text>
@@ -64,7 +62,7 @@ export function DayButton({date, today, hasWriting, onPress}) {
         <Text
           variant="label"
           tone={isToday ? 'onAccent' : 'text'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          isScaleLimited>
           {Number(date.slice(8))}
         </Text>
       </View>

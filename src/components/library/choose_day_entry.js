@@ -1,4 +1,4 @@
-import {SheetManager} from 'react-native-actions-sheet';
+import {showSheet} from '../sheets/show_sheet';
 
 /**
  * Resolves to `{entryId}` for the date's entry, asking which if there are
@@ -7,11 +7,11 @@ import {SheetManager} from 'react-native-actions-sheet';
 export async function chooseDayEntry({library, notices}, date) {
   const entries = await library.listEntriesOnDate(date).catch(() => null);
   if (!entries) {
-    notices.show('That day couldn’t be opened. Please try again.');
+    notices.showFailure('That day couldn’t be opened. Please try again.');
     return undefined;
   }
   if (entries.length > 1) {
-    return SheetManager.show('day-entries', {payload: {date, entries}});
+    return showSheet('day-entries', {date, entries});
   }
   return entries.length === 1 ? {entryId: entries[0].id} : {date};
 }

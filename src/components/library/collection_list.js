@@ -5,7 +5,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {countEntries} from '../../database/queries/library_queries';
 import {useStores} from '../../stores/stores_context';
 import {useJournalQuery} from '../../stores/use_journal_query';
@@ -20,6 +19,7 @@ import {Button} from '../controls/button';
 import {IconButton} from '../controls/icon_button';
 import {SectionHeading} from '../controls/section';
 import {Text} from '../controls/text';
+import {showSheet} from '../sheets/show_sheet';
 import {CollectionRow} from './collection_row';
 import {FolderRow} from './folder_row';
 
@@ -69,7 +69,7 @@ export const CollectionList = observer(function CollectionListView({
         <IconButton
           label="New folder"
           icon={Plus}
-          onPress={() => SheetManager.show('folder-name')}
+          onPress={() => showSheet('folder-name')}
         />
       </View>
       {folders.map((folder, index) => (

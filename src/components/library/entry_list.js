@@ -2,27 +2,34 @@ import {observer} from 'mobx-react';
 import {useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStores} from '../../stores/stores_context';
-import {useIsCompact} from '../../theme/theme';
+import {useIsCompact, useIsShort} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 import {TRASH} from '../../utils/collections';
 import {EntryCell, TILE_MARGIN} from '../cells/entry_cell';
-import {TrashedEntryCell} from '../cells/entry_in_trash';
+import {TrashedEntryCell} from '../cells/trashed_entry_cell';
+import {PagedFlashList} from '../controls/paged_flash_list';
 import {SectionHeading} from '../controls/section';
 import {createListItems} from './list_items';
-import {PagedFlashList} from './paged_flash_list';
 
 const MIN_TILE_COLUMN_WIDTH = 190;
 const MIN_CARD_COLUMN_WIDTH = 340;
 
+/** Whether the window is too small for a grid of pages. */
+function useIsSingleColumn() {
+  const isCompact = useIsCompact();
+  const isShort = useIsShort();
+  return isCompact || isShort;
+}
+
 /** The space between the edges of the list and its content. */
 export function useListMargin() {
-  return useIsCompact() ? SPACING.lg : SPACING.xxl;
+  return useIsSingleColumn() ? SPACING.lg : SPACING.xxl;
 }
 
 /** The open collection's entries, as cards on a phone and a grid of pages on a tablet. */
 export const EntryList = observer(function EntryListView({width, ...props}) {
   const {library, lifecycle} = useStores();
-  const isCompact = useIsCompact();
+  const isSingleColumn = useIsSingleColumn();
   const margin = useListMargin();
   const openRowRef = useRef(null);
   const {entries, loadedCriteria} = library;
@@ -30,12 +37,12 @@ export const EntryList = observer(function EntryListView({width, ...props}) {
   const collectionId = loadedCriteria?.collectionId;
   const isTrash = collectionId === TRASH;
 
-  const rowMargin = isCompact ? 0 : margin - TILE_MARGIN;
+  const rowMargin = isSingleColumn ? 0 : margin - TILE_MARGIN;
   const rowWidth = width - 2 * rowMargin;
   const minColumnWidth = isTrash
     ? MIN_CARD_COLUMN_WIDTH
     : MIN_TILE_COLUMN_WIDTH;
-  const columnCount = isCompact
+  const columnCount = isSingleColumn
     ? 1
     : Math.floor(rowWidth / minColumnWidth) || 1;
   const columnWidth = Math.floor(rowWidth / columnCount);
@@ -47,7 +54,7 @@ export const EntryList = observer(function EntryListView({width, ...props}) {
   function renderEntry(entry) {
     if (isTrash) {
       return (
-        <View style={isCompact ? styles.trashRow : styles.trashTile}>
+        <View style={isSingleColumn ? styles.trashRow : styles.trashTile}>
           <TrashedEntryCell entry={entry} today={today} />
         </View>
       );
@@ -56,7 +63,7 @@ export const EntryList = observer(function EntryListView({width, ...props}) {
       <EntryCell
         entry={entry}
         today={today}
-        tileWidth={isCompact ? null : columnWidth - 2 * TILE_MARGIN}
+        tileWidth={isSingleColumn ? null : columnWidth - 2 * TILE_MARGIN}
         openRowRef={openRowRef}
       />
     );

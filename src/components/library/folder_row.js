@@ -4,11 +4,11 @@ import Folder from 'lucide-react-native/icons/folder';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {StyleSheet, View} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useStores} from '../../stores/stores_context';
 import {IconButton} from '../controls/icon_button';
+import {LongPressMenu} from '../controls/long_press_menu';
+import {showSheet} from '../sheets/show_sheet';
 import {CollectionRow} from './collection_row';
-import {LongPressMenu} from './long_press_menu';
 
 /**
  * The folder at `index` of the folder list. Its actions are in a long-press menu
@@ -17,20 +17,17 @@ import {LongPressMenu} from './long_press_menu';
 export function FolderRow({folder, index, isLast, isEditing, ...props}) {
   const {library} = useStores();
   const {id: folderId, name} = folder;
-  const renameFolder = () =>
-    SheetManager.show('folder-name', {payload: {folder}});
-  const exportFolder = () => SheetManager.show('export', {payload: {folderId}});
+  const renameFolder = () => showSheet('folder-name', {folder});
+  const exportFolder = () => showSheet('export', {folderId});
   const moveUp = () => library.moveFolder(folderId, index - 1);
   const moveDown = () => library.moveFolder(folderId, index + 1);
 
   async function confirmDeletion() {
-    const isConfirmed = await SheetManager.show('confirmation', {
-      payload: {
-        title: 'Delete this folder?',
-        message: `Everything in “${name}” is kept, and moves to Unfiled.`,
-        confirmLabel: 'Delete folder',
-        isDestructive: true,
-      },
+    const isConfirmed = await showSheet('confirmation', {
+      title: 'Delete this folder?',
+      message: `Everything in “${name}” is kept, and moves to Unfiled.`,
+      confirmLabel: 'Delete folder',
+      isDestructive: true,
     });
     if (isConfirmed) {
       library.deleteFolder(folderId);

@@ -4,18 +4,18 @@ import SearchIcon from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useStores} from '../../stores/stores_context';
 import {createStylesHook} from '../../theme/theme';
 import {RADII, SPACING, TOUCH_TARGET} from '../../theme/tokens';
 import {formatLongDate} from '../../utils/dates';
 import {Button} from '../controls/button';
+import {Chip} from '../controls/chip';
 import {Icon} from '../controls/icon';
 import {IconButton} from '../controls/icon_button';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
 import {ScreenHeader} from '../header/screen_header';
-import {Chip} from './chip';
+import {showSheet} from '../sheets/show_sheet';
 import {useEntryNavigation} from './use_entry_navigation';
 
 const MIN_WIDTH_FOR_SEARCH_STRIP = 720;
@@ -37,7 +37,7 @@ function SearchButton({isStrip = false}) {
   return (
     <Touchable aria-label="Search" onPress={openSearch} style={styles.strip}>
       <Icon icon={SearchIcon} size={18} tone="textSecondary" />
-      <Text tone="textSecondary" numberOfLines={1}>
+      <Text tone="textSecondary" isScaleLimited numberOfLines={1}>
         Search your writing
       </Text>
     </Touchable>
@@ -72,7 +72,7 @@ export const CompactHeader = observer(function CompactHeaderView({
       <View style={[styles.toolbar, padding]}>
         <Touchable
           aria-label={`Folders: ${library.collectionName}`}
-          onPress={() => SheetManager.show('collections')}
+          onPress={() => showSheet('collections')}
           style={styles.chip}>
           <Chip label={library.collectionName} />
         </Touchable>
@@ -91,18 +91,22 @@ export const CompactHeader = observer(function CompactHeaderView({
 /** The header beside the sidebar, `width` points wide. */
 export const WideHeader = observer(function WideHeaderView({
   hasNewPageButton,
+  margin,
   width,
 }) {
   const {library} = useStores();
   const {startEntry} = useEntryNavigation();
   const styles = useStyles();
   return (
-    <ScreenHeader title={library.collectionName} style={styles.wideHeader}>
+    <ScreenHeader
+      title={library.collectionName}
+      style={[styles.wideHeader, {paddingHorizontal: margin}]}>
       <SearchButton isStrip={width >= MIN_WIDTH_FOR_SEARCH_STRIP} />
       {hasNewPageButton && (
         <Button
           label="New page"
           icon={SquarePen}
+          isScaleLimited
           onPress={() => startEntry()}
         />
       )}
@@ -113,7 +117,7 @@ export const WideHeader = observer(function WideHeaderView({
 const useStyles = createStylesHook(colours => ({
   toolbar: {flexDirection: 'row', gap: SPACING.sm, paddingBottom: SPACING.sm},
   chip: {flexShrink: 1, marginRight: 'auto'},
-  wideHeader: {minHeight: 86, paddingHorizontal: SPACING.xxl},
+  wideHeader: {minHeight: 90},
   strip: {
     minWidth: 240,
     minHeight: TOUCH_TARGET,

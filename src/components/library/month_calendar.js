@@ -78,7 +78,11 @@ export function MonthCalendar({today, onSelectDate}) {
       <View style={styles.navigation}>
         {renderStepButton('Previous year', ChevronsLeft, -12)}
         {renderStepButton('Previous month', ChevronLeft, -1)}
-        <Text variant="name" aria-live="polite" style={styles.month}>
+        <Text
+          variant="name"
+          isScaleLimited
+          aria-live="polite"
+          style={styles.month}>
           {formatCalendarDate(monthStart, 'MMMM yyyy')}
         </Text>
         {renderStepButton('Next month', ChevronRight, 1)}

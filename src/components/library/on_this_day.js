@@ -24,7 +24,11 @@ function AnniversaryCard({entry, today, style}) {
       style={[styles.card, style]}>
       <EntryThumbnail thumbnail={entry.thumbnail} width={32} />
       <View style={styles.text}>
-        <Text variant="caption" tone="textSecondary" numberOfLines={1}>
+        <Text
+          variant="caption"
+          tone="textSecondary"
+          isScaleLimited
+          numberOfLines={1}>
           {caption}
         </Text>
         <Text variant="prompt" numberOfLines={1}>
@@ -54,9 +58,17 @@ export function OnThisDay({today, margin}) {
     );
   }
   return (
-    <FlatList horizontal data={entries} initialNumToRender={4} windowSize={3}
- renderItem={({item}) => <AnniversaryCard entry={item} today={today} style={styles.narrow} />}
- showsHorizontalScrollIndicator={false} contentContainerStyle={rowStyle} />
+    <FlatList
+      horizontal
+      data={entries}
+      initialNumToRender={4}
+      windowSize={3}
+      renderItem={({item}) => (
+        <AnniversaryCard entry={item} today={today} style={styles.narrow} />
+      )}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={rowStyle}
+    />
   );
 }
 

@@ -27,22 +27,24 @@ export function Sidebar({today}) {
         styles.sidebar,
         {width: SIDEBAR_WIDTH + left, paddingTop: top, paddingLeft: left},
       ]}>
-      <ScreenHeader
-        overline={formatCalendarDate(today, 'EEEE')}
-        title={formatCalendarDate(today, 'd MMMM')}
-        style={styles.header}>
-        <IconButton
-          label="Calendar"
-          icon={CalendarDays}
-          onPress={openCalendar}
-        />
-      </ScreenHeader>
-      <WeekStrip today={today} onSelectDate={openDate} />
-      <ScrollView contentContainerStyle={styles.collections}>
-        <CollectionList
-          isVisible={isFocused}
-          onSelect={library.openCollection}
-        />
+      <ScrollView>
+        <ScreenHeader
+          overline={formatCalendarDate(today, 'EEEE')}
+          title={formatCalendarDate(today, 'd MMMM')}
+          style={styles.header}>
+          <IconButton
+            label="Calendar"
+            icon={CalendarDays}
+            onPress={openCalendar}
+          />
+        </ScreenHeader>
+        <WeekStrip today={today} onSelectDate={openDate} />
+        <View style={styles.collections}>
+          <CollectionList
+            isVisible={isFocused}
+            onSelect={library.openCollection}
+          />
+        </View>
       </ScrollView>
     </View>
   );

@@ -1,24 +1,22 @@
 import {StyleSheet, View} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useStores} from '../../stores/stores_context';
 import {SPACING} from '../../theme/tokens';
 import {RETENTION_DAYS} from '../../utils/retention';
 import {Button} from '../controls/button';
 import {Text} from '../controls/text';
+import {showSheet} from '../sheets/show_sheet';
 
 /** Explains the retention period above the entries in Trash, and offers to empty it. */
 export function TrashNotice({margin}) {
   const {library} = useStores();
 
   async function confirmEmptying() {
-    const isConfirmed = await SheetManager.show('confirmation', {
-      payload: {
-        title: 'Empty Trash?',
-        message:
-          'Every entry in Trash will be deleted, with its earlier versions. This can’t be undone.',
-        confirmLabel: 'Delete all forever',
-        isDestructive: true,
-      },
+    const isConfirmed = await showSheet('confirmation', {
+      title: 'Empty Trash?',
+      message:
+        'Every entry in Trash will be deleted, with its earlier versions. This can’t be undone.',
+      confirmLabel: 'Delete all forever',
+      isDestructive: true,
     });
     if (isConfirmed) {
       library.emptyTrash();
@@ -34,7 +32,12 @@ export function TrashNotice({margin}) {
       <Text variant="caption" tone="textSecondary" style={styles.text}>
         Entries are kept here for {RETENTION_DAYS} days.
       </Text>
-      <Button variant="plain" label="Empty Trash" onPress={confirmEmptying} />
+      <Button
+        variant="plain"
+        isScaleLimited
+        label="Empty Trash"
+        onPress={confirmEmptying}
+      />
     </View>
   );
 }

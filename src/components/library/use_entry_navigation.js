@@ -1,16 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useStores} from '../../stores/stores_context';
+import {ALL_PAGES, TRASH} from '../../utils/collections';
+import {showSheet} from '../sheets/show_sheet';
 import {chooseDayEntry} from './choose_day_entry';
 
 /** Returns the Library's routes into the editor. */
 export function useEntryNavigation() {
   const stores = useStores();
+  const {library, lifecycle} = stores;
   const navigation = useNavigation();
 
-  /** Starts an entry in the open folder. */
-  function startEntry(date = stores.lifecycle.today) {
-    const folderId = stores.library.openFolder?.id ?? null;
+  /** Starts an entry in the open folder. Trash would not list it, so it closes. */
+  function startEntry(date = lifecycle.today) {
+    if (library.collectionId === TRASH) {
+      library.openCollection(ALL_PAGES);
+    }
+    const folderId = library.openFolder?.id ?? null;
     navigation.navigate('Editor', {newEntry: {date, folderId}});
   }
 
@@ -25,6 +30,6 @@ export function useEntryNavigation() {
   return {
     startEntry,
     openDate: async date => openChoice(await chooseDayEntry(stores, date)),
-    openCalendar: async () => openChoice(await SheetManager.show('calendar')),
+    openCalendar: async () => openChoice(await showSheet('calendar')),
   };
 }

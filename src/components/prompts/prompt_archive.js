@@ -7,8 +7,8 @@ import {formatLongDate} from '../../utils/dates';
 import {PromptResponseCard} from '../cells/prompt_response_card';
 import {Button} from '../controls/button';
 import {MessageState} from '../controls/message_state';
+import {PagedFlashList} from '../controls/paged_flash_list';
 import {SectionHeading} from '../controls/section';
-import {PagedFlashList} from '../library/paged_flash_list';
 import {CardGrid, PromptColumn} from './card_grid';
 import {SOURCE_LABELS} from './source_labels';
 

@@ -1,17 +1,18 @@
 import Compass from 'lucide-react-native/icons/compass';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import {addCalendarDays, formatLongDate} from '../../utils/dates';
+import {SOURCE_NAMES} from '../../utils/prompt_sources';
 
 export const SOURCE_LABELS = {
   guided: {
-    title: 'Guided',
+    title: SOURCE_NAMES.guided,
     icon: Compass,
     formatOverline: formatLongDate,
     emptyDayMessage: 'Try again in a little while, or choose another day.',
     emptyArchiveMessage: 'Answer a prompt and it will be kept here.',
   },
   yesterday: {
-    title: 'Yesterday',
+    title: SOURCE_NAMES.yesterday,
     icon: Newspaper,
     formatOverline: (date, today) =>
       `Stories from ${formatLongDate(addCalendarDays(date, -1), today)}`,

@@ -5,13 +5,17 @@ import {isWebUrl} from '../../utils/is_web_url';
 import {Icon} from '../controls/icon';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
-import {useOpenUrl} from './use_open_url';
+import {useOpenUrl} from '../controls/use_open_url';
 
 /** A link if `url` is a web address, else plain text. */
 function CreditItem({text, label, url, icon, style}) {
   const openUrl = useOpenUrl();
   const caption = (
-    <Text variant="caption" tone="textSecondary" style={styles.text}>
+    <Text
+      variant="caption"
+      tone="textSecondary"
+      isScaleLimited
+      style={styles.text}>
       {text}
     </Text>
   );

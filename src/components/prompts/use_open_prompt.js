@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useStores} from '../../stores/stores_context';
+import {showSheet} from '../sheets/show_sheet';
 
 const RESTORE_CONFIRMATION = {
   title: 'Your response is in Trash',
@@ -19,9 +19,8 @@ export function useOpenPrompt() {
   async function offerRestore({entryId}) {
     isRestoringRef.current = true;
     const isRestored =
-      (await SheetManager.show('confirmation', {
-        payload: RESTORE_CONFIRMATION,
-      })) && (await library.restoreEntry(entryId));
+      (await showSheet('confirmation', RESTORE_CONFIRMATION)) &&
+      (await library.restoreEntry(entryId));
     isRestoringRef.current = false;
     return isRestored;
   }

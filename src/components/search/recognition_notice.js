@@ -1,10 +1,10 @@
 import ScanText from 'lucide-react-native/icons/scan-text';
 import {observer} from 'mobx-react';
 import {StyleSheet} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useStores} from '../../stores/stores_context';
 import {SPACING} from '../../theme/tokens';
 import {Banner} from '../controls/banner';
+import {showSheet} from '../sheets/show_sheet';
 
 export const RECOGNITION_STATUS_MESSAGES = {
   preparing: 'Getting ready to read your handwriting…',
@@ -27,7 +27,7 @@ export const RecognitionNotice = observer(function RecognitionNoticeView() {
         message="Dayleaf can search your handwriting too."
         action={{
           label: 'Set up',
-          onPress: () => SheetManager.show('recognition-consent'),
+          onPress: () => showSheet('recognition-consent'),
         }}
       />
     ) : null;

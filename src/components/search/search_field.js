@@ -4,7 +4,13 @@ import {useRef} from 'react';
 import {TextInput, View} from 'react-native';
 import {MAX_QUERY_LENGTH} from '../../stores/Search';
 import {createStylesHook, useTheme} from '../../theme/theme';
-import {FONTS, RADII, SPACING, TOUCH_TARGET} from '../../theme/tokens';
+import {
+  FONTS,
+  MAX_FONT_SCALES,
+  RADII,
+  SPACING,
+  TOUCH_TARGET,
+} from '../../theme/tokens';
 import {Icon} from '../controls/icon';
 import {IconButton} from '../controls/icon_button';
 
@@ -35,7 +41,7 @@ export function SearchField({hasText, onChangeText}) {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.body}
         onChangeText={onChangeText}
         style={styles.input}
       />

@@ -3,14 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {useStores} from '../../stores/stores_context';
 import {SPACING} from '../../theme/tokens';
 import {ALL_PAGES, COLLECTION_NAMES, UNFILED} from '../../utils/collections';
+import {SOURCE_NAMES} from '../../utils/prompt_sources';
+import {Chip} from '../controls/chip';
 import {Menu} from '../controls/menu';
-import {Chip} from '../library/chip';
 
 const SOURCE_OPTIONS = [
   {value: null, title: 'All sources'},
   {value: 'journal', title: 'Journal'},
-  {value: 'guided', title: 'Guided'},
-  {value: 'yesterday', title: 'Yesterday'},
+  ...Object.entries(SOURCE_NAMES).map(([value, title]) => ({value, title})),
 ];
 
 /** The first of `options` is the one that filters nothing. */

@@ -1,26 +1,24 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useStores} from '../../stores/stores_context';
 import {SPACING} from '../../theme/tokens';
 import {MAX_CUSTOM_COLOURS} from '../../utils/settings_schema';
 import {Row} from '../controls/row';
 import {Section} from '../controls/section';
 import {Swatch} from '../controls/swatch';
+import {showSheet} from '../sheets/show_sheet';
 
 export const CustomColoursSection = observer(function CustomColoursView() {
   const {settings, notices} = useStores();
   const {customColours} = settings;
 
   async function addColour() {
-    const colour = await SheetManager.show('colour-picker', {
-      payload: {
-        title: 'New colour',
-        colour: settings.inkColour,
-        presets: [],
-        confirmLabel: 'Keep this colour',
-      },
+    const colour = await showSheet('colour-picker', {
+      title: 'New colour',
+      colour: settings.inkColour,
+      presets: [],
+      confirmLabel: 'Keep this colour',
     });
     if (colour) {
       settings.addCustomColour(colour);

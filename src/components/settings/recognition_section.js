@@ -1,10 +1,10 @@
 import {observer} from 'mobx-react';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useStores} from '../../stores/stores_context';
 import {Row} from '../controls/row';
 import {Section} from '../controls/section';
 import {SwitchRow} from '../controls/switch_row';
 import {RECOGNITION_STATUS_MESSAGES} from '../search/recognition_notice';
+import {showSheet} from '../sheets/show_sheet';
 
 /** Shown only where recognition needs consent; elsewhere there is nothing to choose. */
 export const RecognitionSection = observer(function RecognitionSectionView() {
@@ -23,7 +23,7 @@ export const RecognitionSection = observer(function RecognitionSectionView() {
         value={isEnabled}
         onChange={isOn =>
           isOn
-            ? SheetManager.show('recognition-consent')
+            ? showSheet('recognition-consent')
             : recognition.setConsent(false)
         }
       />

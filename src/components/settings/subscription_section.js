@@ -9,9 +9,9 @@ import {getGraceEnd} from '../../utils/entitlement';
 import {useServices} from '../../utils/services_context';
 import {Row} from '../controls/row';
 import {Section} from '../controls/section';
+import {useOpenUrl} from '../controls/use_open_url';
 import {OUTCOME_MESSAGES} from '../paywall/outcome_banner';
 import {PLAN_NAMES} from '../paywall/plan_option';
-import {useOpenUrl} from '../prompts/use_open_url';
 
 const STATUS_DETAILS = {
   none: 'Not subscribed. Plus adds Guided and Yesterday.',

@@ -2,7 +2,10 @@ import {Button} from '../controls/button';
 import {Text} from '../controls/text';
 import {Sheet, useCloseSheet} from './sheet';
 
-/** Payload: `{title, message, confirmLabel, isDestructive}`. Resolves to true if confirmed. */
+/**
+ * Payload: `{title, message, confirmLabel, cancelLabel?, isDestructive?}`.
+ * Resolves to true if confirmed.
+ */
 export function ConfirmationSheet({payload}) {
   const closeSheet = useCloseSheet();
   const footer = (
@@ -12,7 +15,11 @@ export function ConfirmationSheet({payload}) {
         variant={payload.isDestructive ? 'danger' : 'primary'}
         onPress={() => closeSheet(true)}
       />
-      <Button label="Cancel" variant="secondary" onPress={() => closeSheet()} />
+      <Button
+        label={payload.cancelLabel ?? 'Cancel'}
+        variant="secondary"
+        onPress={() => closeSheet()}
+      />
     </>
   );
   return (

@@ -1,19 +1,25 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
+import {observer} from 'mobx-react';
+import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 import ActionSheet, {
   useScrollHandlers,
   useSheetRef,
 } from 'react-native-actions-sheet';
 import {LegacyScrollView} from 'react-native-gesture-handler';
-import {useReducedMotion} from 'react-native-reanimated';
+import {useStores} from '../../stores/stores_context';
 import {createStylesHook} from '../../theme/theme';
 import {RADII, SPACING} from '../../theme/tokens';
+import {Banner} from '../controls/banner';
 import {IconButton} from '../controls/icon_button';
 import {Text} from '../controls/text';
+import {DOUBLE_TAP_INTERVAL_MS} from './show_sheet';
+import {useCloseRequest} from './use_close_request';
 
 const MAX_SHEET_WIDTH = 560;
 
-/** Returns a function that closes this sheet; `SheetManager.show` resolves to its argument. */
+/** Returns a function that closes this sheet; `showSheet` resolves to its argument. */
 export function useCloseSheet() {
   const sheetRef = useSheetRef();
   return result => sheetRef.current?.hide(result);
@@ -28,27 +34,56 @@ function SheetScrollView(props) {
   return <LegacyScrollView {...scrollHandlers} bounces={false} {...props} />;
 }
 
+/** The second tap of a double tap lands on the backdrop of a sheet that is opening. */
+function useIsOpening() {
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isOpening;
+}
+
+/** A sheet covers the Snackbar, so it repeats a notice that reports a failure. */
+const FailureNotice = observer(function FailureNoticeView() {
+  const notice = useStores().notices.current;
+  const styles = useStyles();
+  return notice?.isFailure ? (
+    <Banner
+      isError
+      icon={CircleAlert}
+      message={notice.message}
+      style={styles.failure}
+    />
+  ) : null;
+});
+
 /**
  * The frame of every registered sheet: title, Close, scrolling content and a fixed
  * `footer`. Set `gestureEnabled` false when the content has drag controls of its
- * own, and `isScrollable` false when it is a list. Other props go to ActionSheet.
+ * own, and `isScrollable` false when it is a list. With `hasUnsavedChanges` it
+ * asks before it closes. Other props go to ActionSheet.
  */
 export function Sheet({
   title,
   footer,
   gestureEnabled = true,
+  closeOnTouchBackdrop = true,
   isScrollable = true,
+  hasUnsavedChanges = false,
   children,
   ...props
 }) {
   const styles = useStyles();
   const closeSheet = useCloseSheet();
-  const isMotionReduced = useReducedMotion();
+  const isOpening = useIsOpening();
+  const requestClose = useCloseRequest({hasUnsavedChanges, closeSheet});
   return (
     <ActionSheet
-      animated={!isMotionReduced}
       gestureEnabled={gestureEnabled}
+      closeOnTouchBackdrop={closeOnTouchBackdrop && !isOpening}
       headerAlwaysVisible
+      onRequestClose={requestClose}
       defaultOverlayOpacity={0.4}
       backdropProps={{'aria-hidden': true, tabIndex: -1}}
       containerStyle={styles.sheet}
@@ -58,8 +93,13 @@ export function Sheet({
         <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
-        <IconButton label="Close" icon={X} onPress={() => closeSheet()} />
+        <IconButton
+          label="Close"
+          icon={X}
+          onPress={() => requestClose() && closeSheet()}
+        />
       </View>
+      <FailureNotice />
       {isScrollable ? (
         <SheetScrollView
           keyboardShouldPersistTaps="handled"
@@ -97,6 +137,7 @@ const useStyles = createStylesHook(colours => ({
     paddingVertical: SPACING.xs,
   },
   title: {flex: 1},
+  failure: {marginHorizontal: SPACING.lg, marginBottom: SPACING.sm},
   content: {
     gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {createStylesHook} from '../../theme/theme';
-import {FONTS, SPACING} from '../../theme/tokens';
+import {createStylesHook, useIsShort} from '../../theme/theme';
+import {FONTS, SPACING, TOUCH_TARGET} from '../../theme/tokens';
 import {Icon} from '../controls/icon';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
@@ -8,6 +8,7 @@ import {Touchable} from '../controls/touchable';
 /** The bottom tabs, centred on a tablet. `tabs` has a `{title, icon}` per route. */
 export function TabBar({tabs, state, navigation, insets}) {
   const styles = useStyles();
+  const isShort = useIsShort();
 
   function selectTab(route) {
     // The tab's stack listens for this event to return to its first screen.
@@ -32,9 +33,9 @@ export function TabBar({tabs, state, navigation, insets}) {
             aria-label={title}
             aria-selected={isSelected}
             onPress={() => selectTab(route)}
-            style={styles.tab}>
+            style={[styles.tab, isShort && styles.shortTab]}>
             <Icon icon={icon} size={24} tone={tone} />
-            <Text tone={tone} maxFontSizeMultiplier={1.3} style={styles.title}>
+            <Text tone={tone} isScaleLimited style={styles.title}>
               {title}
             </Text>
           </Touchable>
@@ -58,6 +59,13 @@ const useStyles = createStylesHook(colours => ({
     alignItems: 'center',
     gap: 2,
     paddingVertical: SPACING.sm,
+  },
+  shortTab: {
+    maxWidth: 150,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACING.sm,
   },
   title: {fontFamily: FONTS.sansMedium, fontSize: 11, lineHeight: 14},
 }));

@@ -55,7 +55,11 @@ export const LibraryScreen = observer(function LibraryView() {
       {hasSidebar && <Sidebar today={today} />}
       <Screen style={hasSidebar && styles.besideSidebar}>
         {hasSidebar ? (
-          <WideHeader hasNewPageButton={hasNewPageButton} width={listWidth} />
+          <WideHeader
+            hasNewPageButton={hasNewPageButton}
+            margin={margin}
+            width={listWidth}
+          />
         ) : (
           <CompactHeader hasNewPageButton={hasNewPageButton} margin={margin} />
         )}

@@ -2,10 +2,10 @@ import LockIcon from 'lucide-react-native/icons/lock';
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {Button} from '../../components/controls/button';
 import {MessageState} from '../../components/controls/message_state';
 import {Screen} from '../../components/controls/screen';
+import {closeAllSheets} from '../../components/sheets/show_sheet';
 import {useStores} from '../../stores/stores_context';
 
 export const LockScreen = observer(function LockView() {
@@ -14,7 +14,7 @@ export const LockScreen = observer(function LockView() {
   // Sheets and the keyboard are separate windows, which this screen cannot cover.
   useEffect(() => {
     Keyboard.dismiss();
-    SheetManager.hideAll();
+    closeAllSheets();
   }, []);
 
   return (

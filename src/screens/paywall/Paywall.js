@@ -7,6 +7,7 @@ import {Button} from '../../components/controls/button';
 import {IconButton} from '../../components/controls/icon_button';
 import {ScrollScreen} from '../../components/controls/screen';
 import {Text} from '../../components/controls/text';
+import {useGoBack} from '../../components/header/use_go_back';
 import {Benefits} from '../../components/paywall/benefits';
 import {PurchaseForm} from '../../components/paywall/purchase_form';
 import {useStores} from '../../stores/stores_context';
@@ -25,6 +26,7 @@ export const PaywallScreen = observer(function PaywallView({
   const {toast} = useServices();
   const isCompact = useIsCompact();
   const isFocused = useIsFocused();
+  const goBack = useGoBack();
   const promptId = route.params?.promptId;
 
   useEffect(() => {
@@ -40,12 +42,7 @@ export const PaywallScreen = observer(function PaywallView({
   }, [isEntitled, isFocused, promptId, navigation, toast]);
 
   const header = (
-    <IconButton
-      label="Close"
-      icon={X}
-      onPress={() => navigation.goBack()}
-      style={styles.close}
-    />
+    <IconButton label="Close" icon={X} onPress={goBack} style={styles.close} />
   );
   const renderLegalLink = (label, page) => (
     <Button

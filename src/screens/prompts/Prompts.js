@@ -1,7 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar-days';
 import {observer} from 'mobx-react';
 import {StyleSheet} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {IconButton} from '../../components/controls/icon_button';
 import {Screen} from '../../components/controls/screen';
 import {SegmentedControl} from '../../components/controls/segmented_control';
@@ -10,6 +9,7 @@ import {PromptColumn} from '../../components/prompts/card_grid';
 import {PromptArchive} from '../../components/prompts/prompt_archive';
 import {PromptDay} from '../../components/prompts/prompt_day';
 import {SOURCE_LABELS} from '../../components/prompts/source_labels';
+import {showSheet} from '../../components/sheets/show_sheet';
 import {useStores} from '../../stores/stores_context';
 import {useIsCompact} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
@@ -29,9 +29,7 @@ export const PromptsScreen = observer(function PromptsView({route}) {
   ];
 
   async function chooseDate() {
-    const selectedDate = await SheetManager.show('prompt-date', {
-      payload: {date, today},
-    });
+    const selectedDate = await showSheet('prompt-date', {date, today});
     if (selectedDate) {
       feed.selectDate(selectedDate);
     }

@@ -7,9 +7,9 @@ import {StyleSheet, View} from 'react-native';
 import {SearchResult} from '../../components/cells/search_result';
 import {Button} from '../../components/controls/button';
 import {MessageState} from '../../components/controls/message_state';
+import {PagedFlashList} from '../../components/controls/paged_flash_list';
 import {Screen} from '../../components/controls/screen';
 import {BackHeader} from '../../components/header/back_header';
-import {PagedFlashList} from '../../components/library/paged_flash_list';
 import {RecognitionNotice} from '../../components/search/recognition_notice';
 import {SearchField} from '../../components/search/search_field';
 import {SearchFilters} from '../../components/search/search_filters';
@@ -82,9 +82,9 @@ export const SearchScreen = observer(function SearchView() {
           />
         </BackHeader>
         <SearchFilters />
-        <RecognitionNotice />
         <PagedFlashList
           store={search}
+          header={<RecognitionNotice />}
           data={search.results}
           renderItem={renderResult}
           keyExtractor={({page}) => page.id}

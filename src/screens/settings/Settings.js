@@ -45,9 +45,17 @@ export const SettingsScreen = observer(function SettingsView({navigation}) {
           label="Privacy policy"
           onPress={() => navigation.navigate('Legal', {page: 'privacy'})}
         />
+      </Section>
+      <Section title="About">
         <Row
           label="Terms of use"
           onPress={() => navigation.navigate('Legal', {page: 'terms'})}
+        />
+        <Row
+          label="Acknowledgements"
+          onPress={() =>
+            navigation.navigate('Legal', {page: 'acknowledgements'})
+          }
         />
       </Section>
     </ScrollScreen>

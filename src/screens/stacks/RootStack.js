@@ -2,7 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTheme} from '../../theme/theme';
 import {EditorScreen} from '../editor/Editor';
-import {LegalScreen} from '../paywall/Legal';
+import {LegalScreen} from '../legal/Legal';
 import {PaywallScreen} from '../paywall/Paywall';
 import {Stack, STACK_OPTIONS} from './stack';
 import {TabNavigator} from './TabNavigator';

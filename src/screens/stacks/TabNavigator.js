@@ -1,8 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import Compass from 'lucide-react-native/icons/compass';
 import Library from 'lucide-react-native/icons/library-big';
-import Newspaper from 'lucide-react-native/icons/newspaper';
 import Settings from 'lucide-react-native/icons/settings-2';
+import {SOURCE_LABELS} from '../../components/prompts/source_labels';
 import {TabBar} from '../../components/tabs/tab_bar';
 import {LibraryStack} from './LibraryStack';
 import {GuidedStack, YesterdayStack} from './PromptsStack';
@@ -12,8 +11,8 @@ const Tab = createBottomTabNavigator();
 
 const TABS = [
   {title: 'Library', icon: Library, component: LibraryStack},
-  {title: 'Guided', icon: Compass, component: GuidedStack},
-  {title: 'Yesterday', icon: Newspaper, component: YesterdayStack},
+  {...SOURCE_LABELS.guided, component: GuidedStack},
+  {...SOURCE_LABELS.yesterday, component: YesterdayStack},
   {title: 'Settings', icon: Settings, component: SettingsStack},
 ];
 

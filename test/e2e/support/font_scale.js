@@ -25,7 +25,9 @@ function observeTextElements(fontScale) {
   }
 
   function scaleNewElements() {
-    const measurements = [...document.querySelectorAll('[dir=auto], input')]
+    const measurements = [
+      ...document.querySelectorAll('[dir=auto], [dir=auto] span, input'),
+    ]
       .filter(element => !scaledElements.has(element))
       .map(element => {
         const {fontSize, lineHeight} = getComputedStyle(element);

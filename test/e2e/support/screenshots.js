@@ -54,8 +54,9 @@ async function writeContactSheet(browser, name) {
 
 /**
  * Declares a screen for `npm run screenshots` and the accessibility scan.
- * `showScreen(page, {size, isTablet})` starts from the app opened with
- * `options`, and returns once the screen is visible. `sizes` are keys of SIZES.
+ * `showScreen(page, {size, isTablet, allowConsoleError})`
+ * starts from the app opened with `options`, and returns once the screen is
+ * visible. `sizes` are keys of SIZES.
  */
 export function captureScreen(
   name,
@@ -66,9 +67,13 @@ export function captureScreen(
 
   test.describe(name, () => {
     for (const size of sizes) {
-      test(formatSize(size), async ({page}) => {
+      test(formatSize(size), async ({page, allowConsoleError}) => {
         await openApp(page, {...options, size});
-        await showScreen(page, {size, isTablet: size.startsWith('tablet')});
+        await showScreen(page, {
+          size,
+          isTablet: size.startsWith('tablet'),
+          allowConsoleError,
+        });
         for (const colourScheme of COLOUR_SCHEMES) {
           await page.emulateMedia({colorScheme: colourScheme});
           await page.waitForTimeout(ANIMATION_DURATION_MS);

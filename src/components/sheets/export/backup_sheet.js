@@ -15,7 +15,7 @@ export const BackupSheet = observer(function BackupSheet() {
   const {exports: store} = useStores();
   const closeSheet = useCloseSheet();
 
-  async function backUp() {
+  async function createBackup() {
     if (await store.backUp()) {
       closeSheet();
     }
@@ -25,7 +25,9 @@ export const BackupSheet = observer(function BackupSheet() {
     <JobSheet
       title="Back up"
       footer={
-        !store.isRunning && <Button label="Create backup" onPress={backUp} />
+        !store.isRunning && (
+          <Button label="Create backup" onPress={createBackup} />
+        )
       }>
       <ExportFailure errorCode={store.errorCode} />
       {store.isRunning ? (

@@ -6,7 +6,7 @@ import {Sheet} from '../sheet';
 
 /**
  * A Sheet that cancels the Exports store's job when it closes. While a job
- * runs, a stray tap outside does not close it.
+ * runs, a stray tap or swipe does not close it.
  */
 export const JobSheet = observer(function JobSheetView(props) {
   const {exports: store} = useStores();
@@ -18,5 +18,11 @@ export const JobSheet = observer(function JobSheetView(props) {
     },
     [store],
   );
-  return <Sheet closeOnTouchBackdrop={!store.isRunning} {...props} />;
+  return (
+    <Sheet
+      closeOnTouchBackdrop={!store.isRunning}
+      gestureEnabled={!store.isRunning}
+      {...props}
+    />
+  );
 });

@@ -20,30 +20,32 @@ export const RestoreSheet = observer(function RestoreSheet({payload: {file}}) {
     store.inspectBackup(file).then(setBackup);
   }, [store, file]);
 
-  const restore = () => store.restoreBackup(backup).then(setResult);
-  const close = () => closeSheet();
+  const restoreBackup = () => store.restoreBackup(backup).then(setResult);
+  const dismissSheet = () => closeSheet();
 
   let content;
   let button = null;
   if (result) {
     content = <RestoreResult result={result} />;
-    button = <Button label="Done" onPress={close} />;
+    button = <Button label="Done" onPress={dismissSheet} />;
   } else if (store.errorCode) {
     content = <RestoreFailure errorCode={store.errorCode} />;
     button = backup ? (
-      <Button label="Try again" onPress={restore} />
+      <Button label="Try again" onPress={restoreBackup} />
     ) : (
-      <Button label="Done" variant="secondary" onPress={close} />
+      <Button label="Done" variant="secondary" onPress={dismissSheet} />
     );
   } else if (!backup) {
-    content = <JobProgress label="Checking the backup" onCancel={close} />;
+    content = (
+      <JobProgress label="Checking the backup" onCancel={dismissSheet} />
+    );
   } else if (store.isRunning) {
     content = (
       <JobProgress label="Restoring your journal" onCancel={store.reset} />
     );
   } else {
     content = <BackupSummary backup={backup} />;
-    button = <Button label="Restore this backup" onPress={restore} />;
+    button = <Button label="Restore this backup" onPress={restoreBackup} />;
   }
   return (
     <JobSheet title="Restore" footer={button}>

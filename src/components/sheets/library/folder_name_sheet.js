@@ -32,12 +32,10 @@ export function FolderNameSheet({payload}) {
     }
   }
 
-  // Once there is typed text, a stray touch outside the sheet does not discard it.
-  const isUnchanged = name === initialName;
   return (
     <Sheet
       title={folder ? 'Rename folder' : 'New folder'}
-      closeOnTouchBackdrop={isUnchanged}
+      hasUnsavedChanges={name.trim() !== initialName}
       footer={
         <Button
           label={folder ? 'Save' : 'Create folder'}

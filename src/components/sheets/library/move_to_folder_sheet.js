@@ -3,7 +3,6 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Inbox from 'lucide-react-native/icons/inbox';
 import {useCallback} from 'react';
 import {View} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {getEntry} from '../../../database/repositories/entry_repository';
 import {listFolders} from '../../../database/repositories/folder_repository';
 import {useStores} from '../../../stores/stores_context';
@@ -12,6 +11,7 @@ import {COLLECTION_NAMES, UNFILED} from '../../../utils/collections';
 import {Button} from '../../controls/button';
 import {CollectionRow} from '../../library/collection_row';
 import {Sheet, useCloseSheet} from '../sheet';
+import {showSheet} from '../show_sheet';
 
 async function readDestinations(session, entryId) {
   const entry = await getEntry(session, entryId);
@@ -37,7 +37,7 @@ export function MoveToFolderSheet({payload: {entryId}}) {
   }
 
   async function moveToNewFolder() {
-    const result = await SheetManager.show('folder-name');
+    const result = await showSheet('folder-name');
     if (result?.folderId) {
       await moveEntry(result.folderId);
     }

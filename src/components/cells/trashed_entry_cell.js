@@ -1,5 +1,4 @@
 import {View} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useStores} from '../../stores/stores_context';
 import {createStylesHook} from '../../theme/theme';
 import {SPACING, TOUCH_TARGET} from '../../theme/tokens';
@@ -9,6 +8,7 @@ import {getDaysLeft} from '../../utils/retention';
 import {Card} from '../controls/card';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
+import {showSheet} from '../sheets/show_sheet';
 import {EntryLocation, ThumbnailRow} from './entry_card';
 import {getEntryName} from './entry_labels';
 
@@ -32,13 +32,11 @@ export function TrashedEntryCell({entry, today}) {
   const daysLeft = getDaysLeft(entry.deletedAt, Date.now());
 
   async function confirmPurge() {
-    const isConfirmed = await SheetManager.show('confirmation', {
-      payload: {
-        title: 'Delete forever?',
-        message: `“${name}” and its earlier versions will be deleted. This can’t be undone.`,
-        confirmLabel: 'Delete forever',
-        isDestructive: true,
-      },
+    const isConfirmed = await showSheet('confirmation', {
+      title: 'Delete forever?',
+      message: `“${name}” and its earlier versions will be deleted. This can’t be undone.`,
+      confirmLabel: 'Delete forever',
+      isDestructive: true,
     });
     if (isConfirmed) {
       library.purgeEntry(entry.id);

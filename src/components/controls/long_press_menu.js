@@ -1,4 +1,4 @@
-import {Menu} from '../controls/menu';
+import {Menu} from './menu';
 
 // Below the 400 ms after which Android opens the menu.
 const LONG_PRESS_DELAY_MS = 380;

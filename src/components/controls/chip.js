@@ -2,8 +2,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {View} from 'react-native';
 import {createStylesHook} from '../../theme/theme';
 import {RADII, SPACING, TOUCH_TARGET} from '../../theme/tokens';
-import {Icon} from '../controls/icon';
-import {Text} from '../controls/text';
+import {Icon} from './icon';
+import {Text} from './text';
 
 /** The current value of a choice, for a parent that handles the press. */
 export function Chip({label, isActive = false}) {
@@ -11,7 +11,12 @@ export function Chip({label, isActive = false}) {
   const tone = isActive ? 'accent' : 'text';
   return (
     <View style={[styles.chip, isActive && styles.activeChip]}>
-      <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="label"
+        tone={tone}
+        isScaleLimited
+        numberOfLines={1}
+        style={styles.label}>
         {label}
       </Text>
       <Icon icon={ChevronDown} size={16} tone={tone} />

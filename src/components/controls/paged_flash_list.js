@@ -6,8 +6,8 @@ import {isAlive} from 'mobx-state-tree';
 import {useCallback, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SPACING} from '../../theme/tokens';
-import {Button} from '../controls/button';
-import {MessageState} from '../controls/message_state';
+import {Button} from './button';
+import {MessageState} from './message_state';
 
 // Otherwise an entry added at the top would be inserted above the viewport.
 const CONTENT_POSITION = {disabled: true};
