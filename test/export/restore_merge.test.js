@@ -222,3 +222,27 @@ test('changes nothing when SQLite runs out of space partway', async () => {
 
   expect(await readJournal(database)).toEqual(expectedJournal);
 });
+
+test('returns an entry from Trash if the backup has later writing in it', async () => {
+  const {first, second, entry, edit, type, restoreFirstOntoSecond} =
+    await openTwoDevices();
+  await edit(second, session => trashEntry(session, entry.id));
+  await type(first, 'written after it was trashed');
+
+  await restoreFirstOntoSecond();
+
+  expect(await readTable(second, 'entries')).toMatchObject([{deletedAt: null}]);
+});
+
+test('leaves in Trash an entry that was trashed after the backup', async () => {
+  const {second, entry, edit, restoreFirstOntoSecond} = await openTwoDevices();
+  const trashedEntry = await edit(second, session =>
+    trashEntry(session, entry.id),
+  );
+
+  await restoreFirstOntoSecond();
+
+  expect(await readTable(second, 'entries')).toMatchObject([
+    {deletedAt: trashedEntry.deletedAt},
+  ]);
+});

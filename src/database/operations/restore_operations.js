@@ -46,10 +46,17 @@ async function restoreFolder(session, folder) {
   return stored ? 'updated' : 'added';
 }
 
-/** A backup never moves a stored entry to Trash, or shortens its time there. */
-function mergeStoredEntry(stored, entry) {
+/**
+ * A backup never moves a stored entry to Trash, or shortens its time there. One
+ * that was edited after the stored entry was trashed takes it out, or the purge
+ * would delete that edit.
+ */
+function mergeStoredEntry(session, stored, entry) {
   if (entry.deletedAt === null) {
-    return mergeEntries(stored, entry);
+    const merged = mergeEntries(stored, entry);
+    return entry.updatedAt > stored.updatedAt
+      ? applyFieldChanges(session, merged, {deletedAt: null})
+      : merged;
   }
   return mergeEntries(stored, {
     ...entry,
@@ -61,7 +68,7 @@ function mergeStoredEntry(stored, entry) {
 async function restoreEntry(session, entry) {
   const stored = await getEntry(session, entry.id);
   const merged = stored
-    ? mergeStoredEntry(stored, entry)
+    ? mergeStoredEntry(session, stored, entry)
     : applyFieldChanges(session, entry, {
         deletedAt: renewRetention(session, entry.deletedAt),
       });
