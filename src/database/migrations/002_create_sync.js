@@ -1,5 +1,7 @@
 // docs/sync.md explains clocks, state ids and objects.
 export default [
+  'ALTER TABLE pendingChanges DROP COLUMN changeId',
+
   `CREATE TABLE syncState (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     isEnabled INTEGER NOT NULL,

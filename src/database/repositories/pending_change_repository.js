@@ -1,9 +1,8 @@
-/** Marks a record as locally dirty. Each change gets a new `changeId`. */
+/** Marks a record as locally dirty. */
 export function upsertPendingChange(session, recordType, recordId) {
   return session.execute(
-    `INSERT OR REPLACE INTO pendingChanges (recordType, recordId, changeId)
-     VALUES (?, ?, ?)`,
-    [recordType, recordId, session.createId()],
+    'INSERT OR IGNORE INTO pendingChanges (recordType, recordId) VALUES (?, ?)',
+    [recordType, recordId],
   );
 }
 
