@@ -23,13 +23,22 @@ const UNAVAILABLE_PROBLEMS = [
   'storeErased',
 ];
 
+/** Returns what a completed run left unsynced, or null. */
+function findProblem({hasNewerObjects, hasInvalidRecords}) {
+  if (hasNewerObjects) {
+    return 'newerVersion';
+  }
+  return hasInvalidRecords ? 'invalidRecord' : null;
+}
+
 /** Cloud sync's state for Settings, and the triggers that run it. */
 export const Sync = types
   .model('Sync', {
     enabled: false,
     isRunning: false,
+    isSigningIn: false,
     lastSyncAt: types.maybeNull(types.number),
-    // The `code` of the last run's error, or 'newerVersion'.
+    // The `code` of the last run's error, or the result of `findProblem`.
     problem: types.maybeNull(types.string),
   })
   .views(self => ({
@@ -41,7 +50,7 @@ export const Sync = types
       if (!self.enabled) {
         return 'off';
       }
-      if (self.isRunning) {
+      if (self.isRunning || self.isSigningIn) {
         return 'syncing';
       }
       if (self.problem === null) {
@@ -77,15 +86,18 @@ export const Sync = types
           await engine.acceptAccount();
           reportState({lastSyncAt: null});
         }
-        const {lastSyncAt, hasNewerObjects} = await engine.run({onProgress});
-        const problem = hasNewerObjects ? 'newerVersion' : null;
-        reportState({isRunning: false, lastSyncAt, problem});
-      } catch (error) {
+        const result = await engine.run({onProgress});
         reportState({
-          isRunning: false,
-          problem: String(error.code ?? 'unknown'),
+          lastSyncAt: result.lastSyncAt,
+          problem: findProblem(result),
         });
+      } catch (error) {
+        if (error.code !== 'disabled') {
+          reportState({problem: String(error.code ?? 'unknown')});
+        }
         throw error;
+      } finally {
+        reportState({isRunning: false});
       }
     }
 
@@ -147,17 +159,17 @@ export const Sync = types
           return;
         }
         self.enabled = isEnabled;
+        isAccountAccepted = false;
         scheduler.stop();
         if (isEnabled) {
-          self.problem = null;
           yield self.signIn();
         }
       }),
 
       signIn: flow(function* () {
-        self.isRunning = true;
+        self.isSigningIn = true;
         yield requestAuthorization();
-        self.isRunning = false;
+        self.isSigningIn = false;
         if (self.enabled) {
           scheduler.start();
         }

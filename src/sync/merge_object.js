@@ -1,3 +1,4 @@
+// Each function needs a journal without pending changes, and leaves it so.
 import {updateEntry} from '../database/operations/entry_operations';
 import {buildPage} from '../database/operations/page_operations';
 import {
@@ -22,7 +23,7 @@ import {readRecord, writeRecord} from './record_storage';
 import {
   getContentClock,
   listLiveChildHeaders,
-  stampAllChanges,
+  stampChangeBatch,
 } from './stamp_changes';
 import {findEntryRecord} from './sync_object';
 import {createDerivedRecord, deriveId, getStateId} from './sync_record';
@@ -38,7 +39,6 @@ function createConflictVersion(session, {id, clock, value}) {
   });
 }
 
-/** Merges `record` into the journal, which must have no pending changes. */
 export async function mergeRecord(session, record) {
   const header = await getSyncHeader(session, record);
   if (!header) {
@@ -59,7 +59,7 @@ export async function mergeRecord(session, record) {
  * An entry that was purged or trashed without sight of some of its writing
  * returns to the Library with it.
  */
-async function reconcileEntry(session, entryId) {
+async function reconcileEntry(session, entryId, actorId) {
   const {isDeleted, trashClock} = await getSyncHeader(session, {
     type: 'entry',
     id: entryId,
@@ -70,6 +70,7 @@ async function reconcileEntry(session, entryId) {
       !includesClock(trashClock, await getContentClock(session, entryId));
   if (hasUnseenWriting) {
     await updateEntry(session, entryId, {deletedAt: null});
+    await stampChangeBatch(session, actorId);
   } else if (isDeleted) {
     await deleteEntryRow(session, entryId);
   }
@@ -77,7 +78,6 @@ async function reconcileEntry(session, entryId) {
 
 /** Merges a sync object into the journal. Merging it again changes nothing. */
 export async function mergeObject(session, {records, prompt}, actorId) {
-  await stampAllChanges(session, actorId);
   if (prompt) {
     await insertPrompt(session, prompt);
   }
@@ -90,7 +90,7 @@ export async function mergeObject(session, {records, prompt}, actorId) {
     await mergeRecord(session, record);
   }
   if (entryRecord) {
-    await reconcileEntry(session, entryRecord.id);
+    await reconcileEntry(session, entryRecord.id, actorId);
   }
 }
 
@@ -115,8 +115,7 @@ async function buildReplacementPage(session, entryId) {
 }
 
 /** Gives a blank page to each entry whose last pages were deleted on different devices. */
-export async function refillEmptiedEntries(session, actorId) {
-  await stampAllChanges(session, actorId);
+export async function refillEmptiedEntries(session) {
   for (const entryId of await listEmptiedEntryIds(session)) {
     const page = await buildReplacementPage(session, entryId);
     await mergeRecord(session, createDerivedRecord('page', page));

@@ -1,45 +1,18 @@
 import {
   deleteSyncObjects,
   filterUnknownKeys,
-  getNewerObjectBytes,
-  listNewerObjectKeys,
-  upsertSyncObject,
-  upsertUnreadableObject,
 } from '../database/repositories/sync_object_repository';
 import {
   getSyncState,
   updateSyncState,
 } from '../database/repositories/sync_state_repository';
 import {waitForAll} from '../utils/wait_for_all';
-import {mergeObject, refillEmptiedEntries} from './merge_object';
-import {decodeSyncObject} from './sync_object';
-import {getStateId} from './sync_record';
+import {refillEmptiedEntries} from './merge_object';
+import {writeAfterStamping} from './stamp_changes';
+import {storeObjects} from './store_objects';
 
+// Also the size of a transaction, and so the most merges that a save waits for.
 const DOWNLOAD_BATCH_SIZE = 10;
-
-/** One transaction for each object, so that a save waits for one merge at most. */
-async function storeObject({database, actorId}, key, bytes) {
-  let object;
-  try {
-    object = decodeSyncObject(bytes);
-  } catch (error) {
-    await database.write(
-      session =>
-        upsertUnreadableObject(session, {key, errorCode: error.code, bytes}),
-      {origin: 'derived'},
-    );
-    return;
-  }
-  const [record] = object.records;
-  const stateId = getStateId(record);
-  await database.write(
-    async session => {
-      await mergeObject(session, object, actorId);
-      await upsertSyncObject(session, key, {...record, stateId});
-    },
-    {origin: 'remote'},
-  );
-}
 
 async function downloadObjects(run, listedObjects) {
   const unknownKeys = new Set(
@@ -55,29 +28,20 @@ async function downloadObjects(run, listedObjects) {
     await run.checkAccess();
     const batch = objects.splice(0, DOWNLOAD_BATCH_SIZE);
     const contents = await waitForAll(batch.map(object => object.read()));
-    for (const [index, bytes] of contents.entries()) {
-      // Null: superseded and deleted since it was listed.
-      if (bytes !== null) {
-        await storeObject(run, batch[index].key, bytes);
-      }
-    }
-    run.onProgress();
-  }
-}
-
-/** Merges the objects that an earlier release of the app could not read. */
-export async function retryNewerObjects(run) {
-  for (const key of await run.database.read(listNewerObjectKeys)) {
-    const bytes = await run.database.read(session =>
-      getNewerObjectBytes(session, key),
+    await storeObjects(
+      run,
+      batch
+        .map(({key}, index) => ({key, bytes: contents[index]}))
+        // Null: superseded and deleted since it was listed.
+        .filter(({bytes}) => bytes !== null),
     );
-    await storeObject(run, key, bytes);
+    run.onProgress();
   }
 }
 
 /** Merges everything that the store has gained since the stored cursor. */
 export async function pullChanges(run) {
-  const {database, store, actorId} = run;
+  const {database, store} = run;
   let page = {
     cursor: (await database.read(getSyncState)).cursor,
     hasMore: true,
@@ -87,12 +51,13 @@ export async function pullChanges(run) {
     page = await store.listChanges(page.cursor);
     const {objects, deletedKeys, cursor, hasMore} = page;
     await downloadObjects(run, objects);
-    await database.write(
+    await writeAfterStamping(
+      run,
       async session => {
         await deleteSyncObjects(session, deletedKeys);
         await updateSyncState(session, {cursor});
         if (!hasMore) {
-          await refillEmptiedEntries(session, actorId);
+          await refillEmptiedEntries(session);
         }
       },
       {origin: 'remote'},

@@ -10,7 +10,7 @@ import {
   listSyncHeadersToUpload,
 } from '../database/repositories/sync_record_repository';
 import {readRecord} from './record_storage';
-import {stampAllChanges} from './stamp_changes';
+import {writeAfterStamping} from './stamp_changes';
 import {encodeSyncObject, findEntryRecord} from './sync_object';
 
 const BATCH_SIZE = 10;
@@ -36,21 +36,34 @@ async function readObject(session, header) {
   };
 }
 
-async function readUploads(session, actorId) {
-  await stampAllChanges(session, actorId);
+async function readUploads(session, excludedIds) {
+  const headers = await listSyncHeadersToUpload(session, {
+    limit: BATCH_SIZE,
+    excludedIds,
+  });
   const uploads = [];
-  for (const header of await listSyncHeadersToUpload(session, BATCH_SIZE)) {
+  for (const header of headers) {
     uploads.push({header, object: await readObject(session, header)});
   }
   return uploads;
 }
 
-async function uploadObjects({database, store}, uploads) {
+/** Returns the uploads with their `bytes`, and adds the id of any other to `invalidIds`. */
+function encodeUploads(uploads, invalidIds) {
+  return uploads.flatMap(({header, object}) => {
+    try {
+      return {header, bytes: encodeSyncObject(object)};
+    } catch {
+      invalidIds.push(header.id);
+      return [];
+    }
+  });
+}
+
+async function uploadObjects({database, store, checkAccess}, uploads) {
+  await checkAccess();
   const keys = await store.saveObjects(
-    uploads.map(({header, object}) => ({
-      name: header.stateId,
-      bytes: encodeSyncObject(object),
-    })),
+    uploads.map(({header, bytes}) => ({name: header.stateId, bytes})),
   );
   await database.write(
     async session => {
@@ -74,23 +87,31 @@ async function deleteSupersededObjects({database, store, checkAccess}) {
   }
 }
 
-/** Uploads each state that the store lacks, and deletes the objects that those supersede. */
+/**
+ * Uploads each state that the store lacks, and deletes the objects that those
+ * supersede. A record that fails its schema is skipped. Resolves to
+ * `{hasInvalidRecords}`.
+ */
 export async function pushChanges(run) {
   const uploadedIds = new Set();
+  const invalidIds = [];
   for (;;) {
     await deleteSupersededObjects(run);
-    const uploads = await run.database.write(
-      session => readUploads(session, run.actorId),
+    const uploads = await writeAfterStamping(
+      run,
+      session => readUploads(session, invalidIds),
       {origin: 'derived'},
     );
     // A page that is being written on is dirty again after every upload. The
     // run that its saves have scheduled takes it.
     if (uploads.every(({header}) => uploadedIds.has(header.id))) {
-      return;
+      return {hasInvalidRecords: invalidIds.length > 0};
     }
-    await run.checkAccess();
-    await uploadObjects(run, uploads);
-    uploads.forEach(({header}) => uploadedIds.add(header.id));
-    run.onProgress();
+    const encodedUploads = encodeUploads(uploads, invalidIds);
+    if (encodedUploads.length > 0) {
+      await uploadObjects(run, encodedUploads);
+      encodedUploads.forEach(({header}) => uploadedIds.add(header.id));
+      run.onProgress();
+    }
   }
 }

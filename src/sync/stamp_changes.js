@@ -73,9 +73,18 @@ export async function stampChangeBatch(session, actorId) {
   return changes.length === BATCH_SIZE;
 }
 
-export async function stampAllChanges(session, actorId) {
-  let hasMore = true;
-  while (hasMore) {
-    hasMore = await stampChangeBatch(session, actorId);
+/**
+ * Runs `task(session)` in a transaction that has no pending changes. A backlog,
+ * such as a restored journal, is first stamped in short transactions of its own,
+ * so that saves get through.
+ */
+export async function writeAfterStamping({database, actorId}, task, options) {
+  let outcome = null;
+  while (!outcome) {
+    outcome = await database.write(async session => {
+      const hasMore = await stampChangeBatch(session, actorId);
+      return hasMore ? null : {result: await task(session)};
+    }, options);
   }
+  return outcome.result;
 }

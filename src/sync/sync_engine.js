@@ -9,9 +9,9 @@ import {
 } from '../database/repositories/sync_state_repository';
 import {CodedError} from '../utils/coded_error';
 import {mergeRecord} from './merge_object';
-import {pullChanges, retryNewerObjects} from './pull';
+import {pullChanges} from './pull';
 import {pushChanges} from './push';
-import {stampChangeBatch} from './stamp_changes';
+import {retryNewerObjects} from './store_objects';
 import {SETTINGS_ID} from './sync_object';
 import {createDerivedRecord} from './sync_record';
 
@@ -55,38 +55,31 @@ export function createSyncEngine({database, store, settings}) {
     await settings.mergeSharedSnapshot(snapshot);
   }
 
-  /** Short transactions let saves through while a whole journal is stamped. */
-  async function stampChanges() {
-    let hasMore = true;
-    while (hasMore) {
-      hasMore = await writeSyncData(session =>
-        stampChangeBatch(session, actorId),
-      );
-    }
-  }
-
   async function runOnce(onProgress) {
     const run = {database, store, actorId, checkAccess, onProgress};
-    await stampChanges();
     if (!hasRetriedNewerObjects) {
       await retryNewerObjects(run);
       hasRetriedNewerObjects = true;
     }
     await pullChanges(run);
     await exchangeSettings();
-    await pushChanges(run);
+    const {hasInvalidRecords} = await pushChanges(run);
     return writeSyncData(async session => {
       await updateSyncState(session, {lastSyncAt: session.time});
       const newerKeys = await listNewerObjectKeys(session);
-      return {lastSyncAt: session.time, hasNewerObjects: newerKeys.length > 0};
+      return {
+        lastSyncAt: session.time,
+        hasNewerObjects: newerKeys.length > 0,
+        hasInvalidRecords,
+      };
     });
   }
 
   return {
     /**
      * Pulls, then pushes, calling `onProgress` after each transferred batch.
-     * Resolves to `{lastSyncAt, hasNewerObjects}`. Rejects with the store's
-     * errors, or with code 'disabled' or 'accountChanged'.
+     * Resolves to `{lastSyncAt, hasNewerObjects, hasInvalidRecords}`. Rejects
+     * with the store's errors, or with code 'disabled' or 'accountChanged'.
      */
     async run({onProgress = () => {}} = {}) {
       try {

@@ -12,7 +12,6 @@ import {
   pageVersionSchema,
   promptSchema,
 } from '../database/records/record_schemas';
-import {decodeStrokes} from '../ink/codec';
 import {parseSettings, SHARED_FIELDS} from '../utils/settings_schema';
 
 export const SETTINGS_ID = 'settings';
@@ -88,11 +87,7 @@ export function encodeSyncObject(object) {
   return encodeRecord(objectSchema, object);
 }
 
-/** Throws an Error with code 'corrupt' or 'newerVersion', also for the ink inside. */
+/** Throws an Error with code 'corrupt' or 'newerVersion'. */
 export function decodeSyncObject(bytes) {
-  const object = decodeRecord(objectSchema, bytes);
-  object.records.forEach(({value}) =>
-    decodeStrokes(value?.strokesBlob ?? null),
-  );
-  return object;
+  return decodeRecord(objectSchema, bytes);
 }

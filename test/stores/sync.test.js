@@ -11,7 +11,7 @@ let services;
 let app;
 let sync;
 
-const waitForRun = () => when(() => !sync.isRunning);
+const waitForRun = () => when(() => sync.status !== 'syncing');
 
 async function turnSyncOn() {
   await sync.setEnabled(true);
@@ -120,4 +120,37 @@ test('asks about another account even after being turned off and on', async () =
   registry.setState('syncAccount', 'second');
   await turnSyncOn();
   expect(sync.problem).toBe('accountChanged');
+});
+
+describe('turned off and on again', () => {
+  async function toggleSync() {
+    await sync.setEnabled(false);
+    await sync.setEnabled(true);
+  }
+
+  test('is still syncing while its first run is in progress', async () => {
+    jest
+      .spyOn(services.syncStore, 'listChanges')
+      .mockReturnValue(new Promise(() => {}));
+    await sync.setEnabled(true);
+    await toggleSync();
+    expect(sync.status).toBe('syncing');
+  });
+
+  test('is not idle while it waits out a rate limit', async () => {
+    jest
+      .spyOn(services.syncStore, 'listChanges')
+      .mockRejectedValue({code: 'rateLimited', retryAfterMs: 60000});
+    await turnSyncOn();
+    await toggleSync();
+    expect(sync.status).toBe('error');
+  });
+
+  test('shows no problem for the run that turning it off stopped', async () => {
+    await sync.setEnabled(true);
+    await sync.setEnabled(false);
+    await jest.advanceTimersByTimeAsync(0);
+    await sync.setEnabled(true);
+    expect(sync.problem).toBeNull();
+  });
 });

@@ -1,5 +1,6 @@
+import {createFolder} from '../../src/database/operations/folder_operations';
+import {purgeEntry} from '../../src/database/operations/trash_operations';
 import {updateSyncState} from '../../src/database/repositories/sync_state_repository';
-import {decodeSyncObject, encodeSyncObject} from '../../src/sync/sync_object';
 import {
   createCloud,
   createDevice,
@@ -11,10 +12,10 @@ import {
 } from './support/device';
 import {cloneDatabase} from './support/journal';
 
-let cloud, first, second, pageId;
+let cloud, first, second, pageId, entryId;
 
 beforeEach(async () => {
-  ({cloud, first, second, pageId} = await createSyncedPair());
+  ({cloud, first, second, pageId, entryId} = await createSyncedPair());
 });
 
 /** Runs `task` once, just before the cloud next saves objects. */
@@ -84,56 +85,31 @@ test('turning sync off stops a run before its next upload', async () => {
   await expect(first.sync()).rejects.toMatchObject({code: 'disabled'});
 });
 
-describe('a remote record that cannot be read', () => {
-  async function uploadAlteredEdit(alterBytes) {
-    const initialCursor = await cloud.getLatestCursor();
-    await second.writePage({pageId, typedText: 'remote'});
-    await second.sync();
-    const [{key, read}] = (await cloud.listChanges(initialCursor)).objects;
-    const bytes = await read();
-    await cloud.deleteObjects([key]);
-    await cloud.saveObjects([{name: 'altered', bytes: alterBytes(bytes)}]);
-    return bytes;
-  }
-
-  const setVersion = bytes => Uint8Array.from(bytes).fill(2, 3, 4);
-
-  const replaceInk = strokesBlob => bytes => {
-    const object = decodeSyncObject(bytes);
-    object.records[0].value.strokesBlob = strokesBlob;
-    return encodeSyncObject(object);
-  };
-
-  test.each([
-    ['empty', () => new Uint8Array(0), false],
-    ['truncated', bytes => bytes.subarray(0, -20), false],
-    ['of a newer format', setVersion, true],
-    ['holding damaged ink', replaceInk(Uint8Array.of(1, 2, 3)), false],
-    ['holding newer ink', replaceInk(Uint8Array.of(68, 76, 83, 2, 0)), true],
-  ])(
-    '%s, replaces nothing and stays in the cloud',
-    async (label, alter, hasNewerObjects) => {
-      await uploadAlteredEdit(alter);
-      expect(await first.sync()).toMatchObject({hasNewerObjects});
-      expect(await first.readTexts()).toEqual({
-        pages: ['original'],
-        versions: [],
-      });
-      expect(await cloud.listKeys()).toContain('altered');
-    },
-  );
-
-  test('is merged at the first launch that can read it', async () => {
-    const readableBytes = await uploadAlteredEdit(setVersion);
-    await first.sync();
-    const updated = await createDevice(cloud);
-    await first.query('UPDATE unreadableSyncObjects SET bytes = ?', [
-      readableBytes,
-    ]);
-    await cloneDatabase(first, updated);
-    expect(await updated.sync()).toMatchObject({hasNewerObjects: false});
-    expect((await updated.readTexts()).pages).toEqual(['remote']);
+test('a save does not wait for all of a large edit to be stamped', async () => {
+  const pendingCounts = new Set();
+  runBeforeNextUpload(async () => {
+    await first.edit(async session => {
+      for (let index = 0; index < 120; index++) {
+        await createFolder(session, `Folder ${index}`);
+      }
+    });
+    first.database.subscribe(async () =>
+      pendingCounts.add(
+        (await first.query('SELECT 1 FROM pendingChanges')).length,
+      ),
+    );
   });
+  await first.writePage({pageId, typedText: 'edited'});
+  await first.sync();
+  expect([...pendingCounts]).toEqual([120, 70, 20, 0]);
+});
+
+test('an entry deleted forever while sync is off leaves the cloud once it is on', async () => {
+  await first.edit(updateSyncState, {isEnabled: false});
+  await first.edit(purgeEntry, entryId);
+  await first.edit(updateSyncState, {isEnabled: true});
+  await first.sync();
+  expect(await readCloudText(cloud)).not.toContain('original');
 });
 
 describe('a change of account', () => {

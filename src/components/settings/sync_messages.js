@@ -74,6 +74,11 @@ function listCommonProblems(providerName) {
       title: 'Another device has a newer Dayleaf',
       nextStep: 'Update Dayleaf here to see what was written there.',
     },
+    invalidRecord: {
+      title: 'Part of your journal couldn’t be synced',
+      nextStep:
+        'It’s still on this device, and everything else is up to date. Look for an update to Dayleaf.',
+    },
     network: {
       title: `${providerName} can’t be reached`,
       nextStep: 'Check your connection. Dayleaf will keep trying.',

@@ -23,18 +23,34 @@ export async function upsertSyncObject(session, key, {type, id, stateId}) {
   await refreshUploadFlags(session, {type, id});
 }
 
-/** Notes that the cloud no longer holds `keys`. */
+const HAS_NEWER_OBJECTS =
+  "EXISTS (SELECT 1 FROM unreadableSyncObjects WHERE errorCode = 'newerVersion')";
+
+/**
+ * Notes that the cloud no longer holds `keys`. Their states are queued for upload
+ * again, except while a newer release's objects may be what superseded them.
+ */
 export async function deleteSyncObjects(session, keys) {
   for (const key of keys) {
     await deleteUnreadableObject(session, key);
     const record = await session.getRow(
-      'DELETE FROM syncObjects WHERE key = ? RETURNING recordType AS type, recordId AS id',
+      `DELETE FROM syncObjects WHERE key = ?
+       RETURNING recordType AS type, recordId AS id, ${HAS_NEWER_OBJECTS} AS isDeferred`,
       [key],
     );
-    if (record) {
+    if (record && !record.isDeferred) {
       await refreshUploadFlags(session, record);
     }
   }
+}
+
+/** Queues the uploads that `deleteSyncObjects` deferred, once no newer object remains. */
+export function queueDeferredUploads(session) {
+  return session.execute(
+    `UPDATE syncRecords SET isUploaded = 0
+     WHERE isUploaded = 1 AND NOT ${HAS_NEWER_OBJECTS}
+       AND stateId NOT IN (SELECT stateId FROM syncObjects)`,
+  );
 }
 
 /** Forgets what the cloud holds, so that the next pull lists it from the start. */

@@ -32,16 +32,20 @@ export async function listChildSyncHeaders(session, entryId) {
   return rows.map(parseHeader);
 }
 
-/** Returns up to `limit` headers that the cloud lacks, all of the earliest upload phase. */
-export async function listSyncHeadersToUpload(session, limit) {
+/**
+ * Returns up to `limit` headers that the cloud lacks, all of the earliest upload
+ * phase, leaving out the records in `excludedIds`.
+ */
+export async function listSyncHeadersToUpload(session, {limit, excludedIds}) {
   const rows = await session.execute(
-    `SELECT ${HEADER_COLUMNS} FROM syncRecords
-     WHERE isUploaded = 0 AND uploadPhase =
-       (SELECT min(uploadPhase) FROM syncRecords WHERE isUploaded = 0)
-     LIMIT ?`,
-    [limit],
+    `SELECT ${HEADER_COLUMNS}, uploadPhase FROM syncRecords
+     WHERE isUploaded = 0 AND recordId NOT IN (SELECT value FROM json_each(?))
+     ORDER BY uploadPhase LIMIT ?`,
+    [JSON.stringify(excludedIds), limit],
   );
-  return rows.map(parseHeader);
+  return rows
+    .filter(row => row.uploadPhase === rows[0].uploadPhase)
+    .map(parseHeader);
 }
 
 /** Returns the entries that have lost all their pages to deletions. */
