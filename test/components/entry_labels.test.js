@@ -1,4 +1,7 @@
-import {describeEntry} from '../../src/components/cells/entry_labels';
+import {
+  describeEntry,
+  formatEntryExcerpt,
+} from '../../src/components/cells/entry_labels';
 
 const TODAY = '2027-01-11';
 const ENTRY = {
@@ -34,4 +37,16 @@ test.each([
   ],
 ])('describes %s', (_, fields, expectedLabel) => {
   expect(describeEntry({...ENTRY, ...fields}, TODAY)).toBe(expectedLabel);
+});
+
+test('puts the excerpt of an untitled entry on one line', () => {
+  expect(formatEntryExcerpt({...ENTRY, excerpt: '\nRain.\n\nSoup.'})).toBe(
+    'Rain. Soup.',
+  );
+});
+
+test('gives a titled entry no excerpt', () => {
+  expect(
+    formatEntryExcerpt({...ENTRY, title: 'Soup', excerpt: 'Rain.'}),
+  ).toBeUndefined();
 });

@@ -40,6 +40,15 @@ describe('the entry list', () => {
     expect(await listTitles()).toEqual(['Newest', 'Middle', 'Oldest']);
   });
 
+  test('takes the excerpt from the first page with typed text', async () => {
+    await journal.addEntry({
+      pages: [{}, {typedText: 'Rain.'}, {typedText: 'Sun.'}],
+    });
+    await library.refresh();
+
+    expect(library.entries[0].excerpt).toBe('Rain.');
+  });
+
   test('gives the folder, page count and first thumbnail', async () => {
     const folderId = await library.saveFolder({name: 'Travel'});
     const pages = [

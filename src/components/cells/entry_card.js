@@ -7,6 +7,7 @@ import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
 import {
   describeEntry,
+  formatEntryExcerpt,
   formatEntryTime,
   getEntryLocation,
   getEntryName,
@@ -49,12 +50,13 @@ export function ThumbnailRow({thumbnail, children}) {
   );
 }
 
-export function EntryDetails({entry, today, hasIcon}) {
+function EntryDetails({entry, today, excerpt, hasIcon}) {
   return (
     <>
       <Text variant="name" numberOfLines={2}>
         {getEntryName(entry, today)}
       </Text>
+      {excerpt ? <Text numberOfLines={2}>{excerpt}</Text> : null}
       <Text variant="caption" tone="textSecondary">
         {formatEntryTime(entry, today)}
       </Text>
@@ -69,10 +71,14 @@ export function EntryDetails({entry, today, hasIcon}) {
 
 /** An entry summary as a row of a list. */
 export function EntryCard({entry, today, ...props}) {
+  const excerpt = formatEntryExcerpt(entry);
   return (
-    <Card aria-label={describeEntry(entry, today)} {...props}>
+    <Card
+      aria-label={describeEntry(entry, today)}
+      accessibilityHint={excerpt}
+      {...props}>
       <ThumbnailRow thumbnail={entry.thumbnail}>
-        <EntryDetails entry={entry} today={today} />
+        <EntryDetails entry={entry} today={today} excerpt={excerpt} />
       </ThumbnailRow>
     </Card>
   );

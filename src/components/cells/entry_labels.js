@@ -39,6 +39,11 @@ export function formatEntryTime(entry, today) {
   return time || `Added ${formatShortDate(creationDate, today)}`;
 }
 
+/** The opening of the typed text on one line, for an entry that only its date names. */
+export function formatEntryExcerpt({title, promptText, excerpt}) {
+  return title ?? promptText ? undefined : excerpt?.replace(/\s+/g, ' ').trim();
+}
+
 /** The accessibility label of an entry summary. */
 export function describeEntry(entry, today) {
   return [

@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStores} from '../../stores/stores_context';
 import {createStylesHook} from '../../theme/theme';
 import {RADII, SHADOWS, SPACING} from '../../theme/tokens';
-import {useKeyboardInset} from '../editor/use_keyboard_inset';
+import {useKeyboardInset} from '../../utils/use_keyboard_inset';
 import {Button} from './button';
 import {Text} from './text';
 

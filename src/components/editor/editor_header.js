@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -11,6 +10,7 @@ import {StyleSheet} from 'react-native';
 import {useIsCompact} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 import {IconButton} from '../controls/icon_button';
+import {useGoBack} from '../header/use_go_back';
 import {EntryMenu} from './entry_menu';
 import {EntryTitle} from './entry_title';
 import {PalmGuard, usePalmGuard} from './palm_guard';
@@ -32,17 +32,13 @@ export const EditorHeader = observer(function EditorHeaderView({
   openEntry,
   canvasRef,
 }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const isCompact = useIsCompact();
   const guard = usePalmGuard();
   const commands = useEntryCommands(openEntry);
   return (
     <PalmGuard style={styles.header}>
-      <IconButton
-        label="Back"
-        icon={ChevronLeft}
-        onPress={guard(() => navigation.goBack())}
-      />
+      <IconButton label="Back" icon={ChevronLeft} onPress={guard(goBack)} />
       <EntryTitle openEntry={openEntry} onPress={guard(commands.editDetails)} />
       <IconButton
         label="Undo"

@@ -1,28 +1,28 @@
-import {useNavigation} from '@react-navigation/native';
 import {Keyboard} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useStores} from '../../stores/stores_context';
+import {useGoBack} from '../header/use_go_back';
+import {showSheet} from '../sheets/show_sheet';
 
 /** Returns the commands of the editor's header that go beyond the store. */
 export function useEntryCommands(openEntry) {
   const {editor, library} = useStores();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const {entryId} = openEntry;
 
-  async function showSheet(sheetId, payload) {
+  async function saveAndShowSheet(sheetId, payload) {
     Keyboard.dismiss();
     editor.toolbox.closeMenus();
     await openEntry.flush();
-    await SheetManager.show(sheetId, {payload});
+    await showSheet(sheetId, payload);
   }
 
   return {
-    editDetails: () => showSheet('entry-details', {openEntry}),
-    showPaper: () => showSheet('paper', {openEntry}),
-    showOverview: () => showSheet('page-overview', {openEntry}),
-    showVersions: () => showSheet('earlier-versions', {openEntry}),
-    moveToFolder: () => showSheet('move-to-folder', {entryId}),
-    exportEntry: () => showSheet('export', {entryId}),
+    editDetails: () => saveAndShowSheet('entry-details', {openEntry}),
+    showPaper: () => saveAndShowSheet('paper', {openEntry}),
+    showOverview: () => saveAndShowSheet('page-overview', {openEntry}),
+    showVersions: () => saveAndShowSheet('earlier-versions', {openEntry}),
+    moveToFolder: () => saveAndShowSheet('move-to-folder', {entryId}),
+    exportEntry: () => saveAndShowSheet('export', {entryId}),
 
     deletePage() {
       // The keyboard would cover the offer to undo.
@@ -33,7 +33,7 @@ export function useEntryCommands(openEntry) {
     async moveToTrash() {
       await openEntry.flush();
       if (await library.trashEntry(entryId)) {
-        navigation.goBack();
+        goBack();
       }
     },
   };

@@ -1,7 +1,7 @@
-import {SheetManager} from 'react-native-actions-sheet';
 import {useStores} from '../../stores/stores_context';
 import {TOOL_NAMES} from '../../utils/tool_names';
 import {TOOL_PRESETS} from '../settings/tool_settings';
+import {showSheet} from '../sheets/show_sheet';
 
 /** Returns the commands that choose a tool or a colour. Each returns the page to Ink mode. */
 export function useToolCommands(openEntry) {
@@ -27,12 +27,10 @@ export function useToolCommands(openEntry) {
 
     async pickColour() {
       prepareToDraw();
-      const colour = await SheetManager.show('colour-picker', {
-        payload: {
-          title: `${TOOL_NAMES[toolbox.colouredTool]} colour`,
-          colour: toolbox.colour,
-          presets: TOOL_PRESETS[toolbox.colouredTool],
-        },
+      const colour = await showSheet('colour-picker', {
+        title: `${TOOL_NAMES[toolbox.colouredTool]} colour`,
+        colour: toolbox.colour,
+        presets: TOOL_PRESETS[toolbox.colouredTool],
       });
       if (colour) {
         selectColour(colour);

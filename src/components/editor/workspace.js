@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStores} from '../../stores/stores_context';
 import {createStylesHook, useIsCompact} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
+import {useKeyboardInset} from '../../utils/use_keyboard_inset';
 import {Screen} from '../controls/screen';
 import {EditorCanvas} from './editor_canvas';
 import {EditorHeader} from './editor_header';
@@ -19,7 +20,6 @@ import {
   RegularToolbar,
   TOOLBAR_HEIGHT,
 } from './toolbar/toolbar';
-import {useKeyboardInset} from './use_keyboard_inset';
 
 // With less room above the keyboard, as on a phone in landscape, the header hides.
 const MIN_HEIGHT_WITH_HEADER = 280;

@@ -8,15 +8,20 @@ import {
 } from './entry_filters';
 
 const TRASH_SORT_COLUMNS = ['deletedAt', ...DATE_SORT_COLUMNS];
+const EXCERPT_LENGTH = 160;
 
-// What a list shows of an entry. `folderName` is null if the entry is unfiled.
+// What a list shows of an entry. `folderName` is null if the entry is unfiled,
+// and `excerpt` if nothing is typed in it.
 const SELECT_SUMMARIES = `
   SELECT entries.id, kind, entries.date, entries.createdAt, deletedAt, title,
     (SELECT name FROM folders WHERE id = folderId) AS folderName,
     (SELECT text FROM prompts WHERE id = promptId) AS promptText,
     (SELECT count(*) FROM pages WHERE entryId = entries.id) AS pageCount,
     (SELECT thumbnail FROM pages WHERE entryId = entries.id
-     ORDER BY position, id LIMIT 1) AS thumbnail
+     ORDER BY position, id LIMIT 1) AS thumbnail,
+    (SELECT substr(typedText, 1, ${EXCERPT_LENGTH}) FROM pages
+     WHERE entryId = entries.id AND typedText <> ''
+     ORDER BY position, id LIMIT 1) AS excerpt
   FROM entries`;
 
 /**

@@ -12,6 +12,7 @@ import {
 import {Screen} from '../../components/controls/screen';
 import {Workspace} from '../../components/editor/workspace';
 import {BackHeader} from '../../components/header/back_header';
+import {useGoBack} from '../../components/header/use_go_back';
 import {useStores} from '../../stores/stores_context';
 
 const UNAVAILABLE_STATES = {
@@ -40,6 +41,7 @@ export const EditorScreen = observer(function EditorScreenView({
   navigation,
 }) {
   const {editor} = useStores();
+  const goBack = useGoBack();
   const [attemptCount, setAttemptCount] = useState(0);
   const [openEntry, setOpenEntry] = useState(null);
   // Compared by value: a double tap navigates twice, and must start one entry.
@@ -66,7 +68,7 @@ export const EditorScreen = observer(function EditorScreenView({
   const state = UNAVAILABLE_STATES[openEntry?.status];
   const actions = {
     trashed: () => openEntry.restoreFromTrash(),
-    notFound: () => navigation.goBack(),
+    notFound: goBack,
     error: () => setAttemptCount(count => count + 1),
   };
   return (
