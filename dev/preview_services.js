@@ -1,4 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import AsyncStorage, {
+  createAsyncStorage,
+} from '@react-native-async-storage/async-storage';
 import PromptService from '../src/api/PromptService';
 import {createAuthentication} from './stand_ins/authentication';
 import {createBilling} from './stand_ins/billing';
@@ -24,7 +26,10 @@ export function createPreviewServices(
   const files = createFiles();
   return {
     billing: createBilling(registry, {storage, entitlement}),
-    syncStore: createSyncStore(registry, {storage}),
+    // IndexedDB: the default export is limited to 5 MB in a browser.
+    syncStore: createSyncStore(registry, {
+      storage: createAsyncStorage('fakeCloud'),
+    }),
     recognizer: createRecognizer(registry),
     authentication: createAuthentication(registry),
     ...addDiskFailures(registry, {database: browserDatabase, files}),
