@@ -111,6 +111,9 @@ export const Recognition = types
       }
     }
 
+    const hasPreparationFailed = () =>
+      isAlive(self) && !isPrepared && self.status === 'preparing';
+
     async function runQueue() {
       isRunning = true;
       try {
@@ -118,7 +121,7 @@ export const Recognition = types
         reportStatus('idle');
       } catch {
         // The page stays queued for the next edit, resume or launch.
-        reportStatus(isPrepared ? 'idle' : 'unavailable');
+        reportStatus(hasPreparationFailed() ? 'unavailable' : 'idle');
       } finally {
         isRunning = false;
       }

@@ -1,4 +1,5 @@
 import {flow, getEnv, getRoot, getSnapshot, types} from 'mobx-state-tree';
+import {mergeLatestFields} from '../database/records/record_merge';
 import {PAPER_COLOUR} from '../ink/tools';
 import {
   MAX_CUSTOM_COLOURS,
@@ -101,18 +102,13 @@ export const Settings = types
        * value, so that every device chooses alike.
        */
       mergeSharedSnapshot(snapshot) {
-        const other = parseSettings(snapshot);
-        const changes = {fieldTimes: {...self.fieldTimes}};
-        for (const field of SHARED_FIELDS) {
-          const lead = other.fieldTimes[field] - self.fieldTimes[field];
-          const winsTie =
-            JSON.stringify(other[field]) > JSON.stringify(self[field]);
-          if (lead > 0 || (lead === 0 && winsTie)) {
-            changes[field] = other[field];
-            changes.fieldTimes[field] = other.fieldTimes[field];
-          }
-        }
-        assignFields(changes);
+        assignFields(
+          mergeLatestFields(
+            self.sharedSnapshot,
+            parseSettings(snapshot),
+            SHARED_FIELDS,
+          ),
+        );
         return saveSettings();
       },
 

@@ -11,7 +11,7 @@ import {hexColourSchema} from './validation';
 export const MIN_LINE_SPACING = 24;
 export const MAX_LINE_SPACING = 48;
 export const MAX_CUSTOM_COLOURS = 12;
-export const MAX_RECENT_COLOURS = 5;
+const MAX_RECENT_COLOURS = 5;
 
 const DEFAULT_RECENT_COLOURS = INK_COLOURS.filter(({name}) => name !== 'Black')
   .slice(0, MAX_RECENT_COLOURS)

@@ -4,10 +4,18 @@ import {z} from 'zod';
 export const MAX_FOLDER_NAME_LENGTH = 60;
 export const MAX_TITLE_LENGTH = 120;
 
+// SQLite returns a lone surrogate as three characters, which could exceed a limit.
+const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
+
 function createLineSchema(maxLength) {
   return z
     .string()
-    .transform(text => text.replace(/[\s\0]+/g, ' ').trim())
+    .transform(text =>
+      text
+        .replace(LONE_SURROGATES, '\uFFFD')
+        .replace(/[\s\0]+/g, ' ')
+        .trim(),
+    )
     .refine(
       text => [...text].length <= maxLength,
       `Use ${maxLength} characters or fewer.`,

@@ -29,6 +29,10 @@ captureLayouts('library', WEEK, page =>
   page.getByTestId('entry-cell').first().waitFor(),
 );
 
+captureLayouts('empty_library', {}, page =>
+  page.getByText('Your first page is waiting').waitFor(),
+);
+
 captureLayouts('calendar', WEEK, page => pressButton(page, 'Calendar'));
 
 captureLayouts('folders', WEEK, async page => {

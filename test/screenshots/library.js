@@ -5,6 +5,7 @@ import {
   openCollection,
   showCollections,
   swipeLeft,
+  typeAndGoBack,
 } from '../e2e/library/support';
 
 const SAMPLE = {journal: 'sample'};
@@ -21,6 +22,15 @@ captureScreen('library_empty', {}, page =>
 captureScreen('library_entries', SAMPLE, page =>
   page.getByTestId('entry-cell').first().waitFor(),
 );
+
+captureScreen('library_typed_entry', {sizes: ['smallPhone']}, async page => {
+  await pressButton(page, 'New page');
+  await typeAndGoBack(
+    page,
+    'Rain all day.\nMade soup, and finally wrote back to Ada about the summer.',
+  );
+  await page.getByTestId('entry-cell').waitFor();
+});
 
 captureScreen('library_swipe', WEEK, async page => {
   await swipeLeft(page, getEntryCell(page, 'Fog on the river'), 100);
@@ -49,6 +59,14 @@ captureScreen('library_folder_name', {}, async page => {
   await pressButton(page, 'New folder');
   await pressButton(page, 'Create folder');
   await page.getByText('Give the folder a name.').waitFor();
+});
+
+captureScreen('library_folder_discard', {sizes: ['phone']}, async page => {
+  await showCollections(page);
+  await pressButton(page, 'New folder');
+  await page.getByLabel('Folder name').fill('Dreams');
+  await page.getByRole('button', {name: 'Close'}).last().click();
+  await page.getByText('Discard your changes?').waitFor();
 });
 
 captureScreen('library_folder_empty', {}, async page => {

@@ -27,7 +27,9 @@ async function readText(pageId) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   recognizer = {
     requiresConsent: false,
     prepare: jest.fn(async () => {}),
@@ -138,6 +140,15 @@ describe('the queue', () => {
     await waitForQueue();
 
     expect(await readText(pageId)).toBe('river');
+  });
+
+  test('does not report an unreadable journal as an unavailable recognizer', async () => {
+    await addInkPage();
+    journal.registry.setState('disk', 'unreadable');
+
+    await waitForQueue();
+
+    expect(journal.recognition.status).toBe('idle');
   });
 
   test('stops when a result cannot be stored', async () => {

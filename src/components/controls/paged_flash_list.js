@@ -1,27 +1,14 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {observer} from 'mobx-react';
 import {isAlive} from 'mobx-state-tree';
 import {useCallback, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SPACING} from '../../theme/tokens';
-import {Button} from './button';
-import {MessageState} from './message_state';
+import {ReadFailure} from './read_failure';
 
 // Otherwise an entry added at the top would be inserted above the viewport.
 const CONTENT_POSITION = {disabled: true};
-
-function ReadFailure({onRetry}) {
-  return (
-    <MessageState
-      icon={CircleAlert}
-      title="Your pages couldn’t be read"
-      message="Nothing has been changed or removed.">
-      <Button label="Try again" onPress={onRetry} />
-    </MessageState>
-  );
-}
 
 /**
  * Shows `data` from `store`, a PagedList, below `header`, or `emptyState` if

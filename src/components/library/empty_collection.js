@@ -2,6 +2,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import Inbox from 'lucide-react-native/icons/inbox';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
+import {useIsShort} from '../../theme/theme';
 import {ALL_PAGES, TRASH, UNFILED} from '../../utils/collections';
 import {RETENTION_DAYS} from '../../utils/retention';
 import {Button} from '../controls/button';
@@ -9,11 +10,12 @@ import {MessageState} from '../controls/message_state';
 import {FirstPageIllustration} from '../paper/first_page_illustration';
 
 export function EmptyCollection({collectionId, onNewPage}) {
+  const isShort = useIsShort();
   switch (collectionId) {
     case ALL_PAGES:
       return (
         <MessageState
-          illustration={<FirstPageIllustration />}
+          illustration={!isShort && <FirstPageIllustration />}
           title="Your first page is waiting"
           message={'Write by hand or type.\nWhat you write stays with you.'}>
           <Button label="New page" icon={SquarePen} onPress={onNewPage} />

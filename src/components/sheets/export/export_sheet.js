@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileImage from 'lucide-react-native/icons/file-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -8,8 +7,8 @@ import {listExportChoices} from '../../../database/queries/export_queries';
 import {useStores} from '../../../stores/stores_context';
 import {useJournalQuery} from '../../../stores/use_journal_query';
 import {formatCount} from '../../../utils/format_count';
-import {Button} from '../../controls/button';
 import {LoadingState, MessageState} from '../../controls/message_state';
+import {ReadFailure} from '../../controls/read_failure';
 import {Row} from '../../controls/row';
 import {Section} from '../../controls/section';
 import {useCloseSheet} from '../sheet';
@@ -111,14 +110,7 @@ export function ExportSheet({payload}) {
   return (
     <JobSheet title="Export">
       {choices && <ExportOptions choices={choices} />}
-      {error && (
-        <MessageState
-          icon={CircleAlert}
-          title="Your journal couldn’t be read"
-          message="Nothing has been changed.">
-          <Button label="Try again" onPress={retry} />
-        </MessageState>
-      )}
+      {error && <ReadFailure onRetry={retry} />}
       {!choices && !error && <LoadingState />}
     </JobSheet>
   );
