@@ -8,31 +8,18 @@ const SPACE = ' '.charCodeAt(0);
 const ZERO = '0'.charCodeAt(0);
 const NINE = '9'.charCodeAt(0);
 
-// How far a control point may lie from its chord, in path units, for a shorter
-// operator to stay within one unit of the curve.
-const MAX_LINE_DEVIATION = 2;
-const MAX_SHORT_CURVE_DEVIATION = 16;
+// How far the output may stray from the path, in path units.
+const TOLERANCE = 2;
+// A `v` operator strays an eighth as far as the control point lies from the chord.
+const MAX_SHORT_CURVE_DEVIATION = 8 * TOLERANCE;
 
-/** PDF has only cubic curves. The control and end are relative to (x, y). */
-function formatQuadratic(x, y, controlX, controlY, endX, endY) {
-  const end = `${x + endX} ${y + endY}`;
+/** Returns how far (x, y) lies from the chord between the origin and the end. */
+function measureDeviation(x, y, endX, endY) {
   const squaredChord = endX * endX + endY * endY;
-  const projection = controlX * endX + controlY * endY;
-  if (projection > 0 && projection < squaredChord) {
-    const deviation =
-      abs(controlX * endY - controlY * endX) / Math.sqrt(squaredChord);
-    if (deviation <= MAX_LINE_DEVIATION) {
-      return `${end} l\n`;
-    }
-    if (deviation <= MAX_SHORT_CURVE_DEVIATION) {
-      return `${x + controlX} ${y + controlY} ${end} v\n`;
-    }
-  }
-  const firstX = x + (2 * controlX) / 3;
-  const firstY = y + (2 * controlY) / 3;
-  const first = `${round(firstX)} ${round(firstY)}`;
-  const second = `${round(firstX + endX / 3)} ${round(firstY + endY / 3)}`;
-  return `${first} ${second} ${end} c\n`;
+  const projection = x * endX + y * endY;
+  return projection > 0 && projection < squaredChord
+    ? abs(x * endY - y * endX) / Math.sqrt(squaredChord)
+    : Infinity;
 }
 
 /**
@@ -47,6 +34,49 @@ export function convertPath(path) {
   let origin = null;
   let x = 0;
   let y = 0;
+  // The last operator, if it is a line: its start, and how far it strays.
+  let lineX = 0;
+  let lineY = 0;
+  let lineError = Infinity;
+
+  /** Extends the previous line instead, if that stays within the tolerance. */
+  function addLine(endX, endY, error) {
+    lineError =
+      Math.max(lineError, error) +
+      measureDeviation(x - lineX, y - lineY, endX - lineX, endY - lineY);
+    if (lineError <= TOLERANCE) {
+      operators.pop();
+    } else {
+      lineX = x;
+      lineY = y;
+      lineError = error;
+    }
+    x = endX;
+    y = endY;
+    operators.push(`${x} ${y} l\n`);
+  }
+
+  /** PDF has only cubic curves. The parameters are relative to (x, y). */
+  function addQuadratic(controlX, controlY, endX, endY) {
+    const deviation = measureDeviation(controlX, controlY, endX, endY);
+    if (deviation / 2 <= TOLERANCE) {
+      addLine(x + endX, y + endY, deviation / 2);
+      return;
+    }
+    const end = `${x + endX} ${y + endY}`;
+    if (deviation <= MAX_SHORT_CURVE_DEVIATION) {
+      operators.push(`${x + controlX} ${y + controlY} ${end} v\n`);
+    } else {
+      const firstX = x + (2 * controlX) / 3;
+      const firstY = y + (2 * controlY) / 3;
+      const first = `${round(firstX)} ${round(firstY)}`;
+      const second = `${round(firstX + endX / 3)} ${round(firstY + endY / 3)}`;
+      operators.push(`${first} ${second} ${end} c\n`);
+    }
+    x += endX;
+    y += endY;
+    lineError = Infinity;
+  }
 
   function readInteger() {
     let code = path.charCodeAt(index);
@@ -80,19 +110,12 @@ export function convertPath(path) {
       x -= origin.x;
       y -= origin.y;
       operators.push(`${x} ${y} m\n`);
+      lineError = Infinity;
     } else if (command === LINE) {
-      x += readInteger();
-      y += readInteger();
-      operators.push(`${x} ${y} l\n`);
+      addLine(x + readInteger(), y + readInteger(), 0);
     } else if (command !== CLOSE) {
       // The command is q. A fill closes each contour, so z needs no operator.
-      const controlX = readInteger();
-      const controlY = readInteger();
-      const endX = readInteger();
-      const endY = readInteger();
-      operators.push(formatQuadratic(x, y, controlX, controlY, endX, endY));
-      x += endX;
-      y += endY;
+      addQuadratic(readInteger(), readInteger(), readInteger(), readInteger());
     }
   }
   return operators.join('');
