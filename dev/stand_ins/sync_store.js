@@ -85,6 +85,8 @@ export function createSyncStore(registry, {storage}) {
 
     listChanges: async cursor => (await openCloud()).listChanges(cursor),
 
+    readObjects: async keys => (await openCloud()).readObjects(keys),
+
     async saveObjects(objects) {
       const cloud = await openCloud();
       if (getStatus() === 'quotaExceeded') {

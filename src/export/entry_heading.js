@@ -1,6 +1,5 @@
 import {formatLongDate} from '../utils/dates';
-
-const KIND_LABELS = {guided: 'Guided', yesterday: 'Yesterday'};
+import {SOURCE_NAMES} from '../utils/prompt_sources';
 
 function formatCredit({publisher, author, licence, url}) {
   return [author, publisher, licence, url].filter(Boolean).join(' · ');
@@ -13,7 +12,7 @@ export function getEntryHeading({kind, date, title, prompt}) {
     {role: 'title', text: title},
     {
       role: 'date',
-      text: [formatLongDate(date), KIND_LABELS[kind]]
+      text: [formatLongDate(date), SOURCE_NAMES[kind]]
         .filter(Boolean)
         .join(' · '),
     },

@@ -95,24 +95,27 @@ export const cloudKit = {
   },
 
   /**
-   * Fetches one page of changes, this device's own included. Rejects if any
-   * record of the page cannot be read, so a token never skips an object.
+   * @param {string[]} names At most 400.
+   * @returns {Promise<(Uint8Array | null)[]>} In order; null for a missing name.
+   */
+  async fetchObjects(names) {
+    const base64ByName = await NativeModules.DayleafCloudKit.fetchObjects(
+      names,
+    ).catch(rethrowAsCloudKitError);
+    return names.map(name =>
+      name in base64ByName ? toByteArray(base64ByName[name]) : null,
+    );
+  },
+
+  /**
+   * Lists one page of changes, this device's own included.
    *
    * @param {string | null} token null lists the zone from the start.
    * @param {number} [limit] The most changes in the page.
-   * @returns {Promise<{objects: CloudObject[], deletedNames: string[], token: string, hasMore: boolean}>}
+   * @returns {Promise<{names: string[], deletedNames: string[], token: string, hasMore: boolean}>}
    */
-  async fetchChanges(token, limit = 50) {
-    const page = await NativeModules.DayleafCloudKit.fetchChanges(
-      token ?? '',
-      limit,
-    ).catch(rethrowAsCloudKitError);
-    return {
-      ...page,
-      objects: page.objects.map(({name, base64}) => ({
-        name,
-        bytes: toByteArray(base64),
-      })),
-    };
-  },
+  fetchChanges: (token, limit = 200) =>
+    NativeModules.DayleafCloudKit.fetchChanges(token ?? '', limit).catch(
+      rethrowAsCloudKitError,
+    ),
 };

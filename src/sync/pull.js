@@ -6,32 +6,25 @@ import {
   getSyncState,
   updateSyncState,
 } from '../database/repositories/sync_state_repository';
-import {waitForAll} from '../utils/wait_for_all';
+import {applyObjects} from './apply_objects';
 import {refillEmptiedEntries} from './merge_object';
 import {writeAfterStamping} from './stamp_changes';
-import {storeObjects} from './store_objects';
 
 // Also the size of a transaction, and so the most merges that a save waits for.
 const DOWNLOAD_BATCH_SIZE = 10;
 
-async function downloadObjects(run, listedObjects) {
-  const unknownKeys = new Set(
-    await run.database.read(session =>
-      filterUnknownKeys(
-        session,
-        listedObjects.map(({key}) => key),
-      ),
-    ),
+async function downloadObjects(run, listedKeys) {
+  const keys = await run.database.read(session =>
+    filterUnknownKeys(session, listedKeys),
   );
-  const objects = listedObjects.filter(({key}) => unknownKeys.has(key));
-  while (objects.length > 0) {
+  while (keys.length > 0) {
     await run.checkAccess();
-    const batch = objects.splice(0, DOWNLOAD_BATCH_SIZE);
-    const contents = await waitForAll(batch.map(object => object.read()));
-    await storeObjects(
+    const batch = keys.splice(0, DOWNLOAD_BATCH_SIZE);
+    const contents = await run.store.readObjects(batch);
+    await applyObjects(
       run,
       batch
-        .map(({key}, index) => ({key, bytes: contents[index]}))
+        .map((key, index) => ({key, bytes: contents[index]}))
         // Null: superseded and deleted since it was listed.
         .filter(({bytes}) => bytes !== null),
     );
@@ -49,8 +42,8 @@ export async function pullChanges(run) {
   while (page.hasMore) {
     await run.checkAccess();
     page = await store.listChanges(page.cursor);
-    const {objects, deletedKeys, cursor, hasMore} = page;
-    await downloadObjects(run, objects);
+    const {keys, deletedKeys, cursor, hasMore} = page;
+    await downloadObjects(run, keys);
     await writeAfterStamping(
       run,
       async session => {

@@ -8,10 +8,10 @@ import {
   updateSyncState,
 } from '../database/repositories/sync_state_repository';
 import {CodedError} from '../utils/coded_error';
+import {retryNewerObjects} from './apply_objects';
 import {mergeRecord} from './merge_object';
 import {pullChanges} from './pull';
 import {pushChanges} from './push';
-import {retryNewerObjects} from './store_objects';
 import {SETTINGS_ID} from './sync_object';
 import {createDerivedRecord} from './sync_record';
 

@@ -25,12 +25,12 @@ test('fetches the bytes that it saved', async () => {
       storedObjects = objects;
       return [{name: 'page'}];
     },
-    fetchChanges: async () => ({objects: storedObjects}),
+    fetchObjects: async () => ({page: storedObjects[0].base64}),
   });
 
   await cloudKit.saveObjects([OBJECT]);
 
-  expect((await cloudKit.fetchChanges(null)).objects).toEqual([OBJECT]);
+  expect(await cloudKit.fetchObjects(['page'])).toEqual([OBJECT.bytes]);
 });
 
 test('counts saving an existing name as success', async () => {

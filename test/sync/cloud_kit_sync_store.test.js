@@ -1,3 +1,4 @@
+import {NativeModules} from 'react-native';
 import {createDevice} from './support/device';
 import {setUpCloudKitStore} from './support/stores';
 
@@ -45,6 +46,16 @@ test('passes on the delay of a rate-limited record', async () => {
   await expect(
     store.saveObjects([{name: 'a', bytes: Uint8Array.of(1)}]),
   ).rejects.toMatchObject({code: 'rateLimited', retryAfterMs: 12000});
+});
+
+test('does not download the objects that this device uploaded', async () => {
+  const device = await createSyncedDevice();
+  const fetchObjects = jest.spyOn(
+    NativeModules.DayleafCloudKit,
+    'fetchObjects',
+  );
+  await device.sync();
+  expect(fetchObjects).not.toHaveBeenCalled();
 });
 
 test('recreates and refills a zone that has gone missing', async () => {

@@ -16,11 +16,6 @@ beforeEach(async () => {
 
 afterEach(() => service.close());
 
-async function listSavedObject() {
-  await store.saveObjects([OBJECT]);
-  return (await store.listChanges(null)).objects[0];
-}
-
 test.each([
   [403, 'userRateLimitExceeded', 'rateLimited'],
   [403, 'rateLimitExceeded', 'rateLimited'],
@@ -75,20 +70,16 @@ test('reports a revoked grant as signed out', async () => {
 test('lists a file that is written while the listing is under way', async () => {
   const {cursor} = await store.listChanges(null);
   const keys = await store.saveObjects([OBJECT]);
-  const {objects} = await store.listChanges(cursor);
-  expect(objects.map(({key}) => key)).toEqual(keys);
-});
-
-test('reads null for a file deleted since it was listed', async () => {
-  const object = await listSavedObject();
-  await store.deleteObjects([object.key]);
-  expect(await object.read()).toBeNull();
+  expect(await store.listChanges(cursor)).toMatchObject({keys});
 });
 
 test('treats a short download as a network failure', async () => {
-  const object = await listSavedObject();
+  await store.saveObjects([OBJECT]);
+  const {keys} = await store.listChanges(null);
   drive.truncatesDownloads = true;
-  await expect(object.read()).rejects.toMatchObject({code: 'network'});
+  await expect(store.readObjects(keys)).rejects.toMatchObject({
+    code: 'network',
+  });
 });
 
 test('uploads an object that is too large for a multipart request', async () => {

@@ -18,8 +18,8 @@ describe('a remote record that cannot be read', () => {
     const initialCursor = await cloud.getLatestCursor();
     await second.writePage({pageId, typedText: 'remote'});
     await second.sync();
-    const [{key, read}] = (await cloud.listChanges(initialCursor)).objects;
-    const bytes = await read();
+    const [key] = (await cloud.listChanges(initialCursor)).keys;
+    const bytes = await cloud.readObject(key);
     await cloud.deleteObjects([key]);
     await cloud.saveObjects([{name: 'altered', bytes: alterBytes(bytes)}]);
     return bytes;

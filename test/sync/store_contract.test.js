@@ -27,9 +27,10 @@ describe.each([
     const changes = {objects: new Map(), deletedKeys: [], cursor: startCursor};
     for (let hasMore = true; hasMore; ) {
       const page = await store.listChanges(changes.cursor);
-      for (const object of page.objects) {
-        changes.objects.set(object.key, await object.read());
-      }
+      const contents = await store.readObjects(page.keys);
+      page.keys.forEach((key, index) =>
+        changes.objects.set(key, contents[index]),
+      );
       changes.deletedKeys.push(...page.deletedKeys);
       changes.cursor = page.cursor;
       hasMore = page.hasMore;
@@ -80,6 +81,13 @@ describe.each([
       objects: new Map(),
       deletedKeys: keys,
     });
+  });
+
+  test('reads null for an object deleted since it was listed', async () => {
+    const keys = await store.saveObjects(buildObjects(2));
+    await store.listChanges(initialCursor);
+    await store.deleteObjects([keys[0]]);
+    expect(await store.readObjects(keys)).toEqual([null, Uint8Array.of(1)]);
   });
 
   test('accepts the deletion of a missing object', async () => {

@@ -40,8 +40,8 @@ test('an edited page replaces its one object', async () => {
   const initialCursor = await cloud.getLatestCursor();
   await first.writePage({pageId, typedText: 'edited'});
   await first.sync();
-  const {objects, deletedKeys} = await cloud.listChanges(initialCursor);
-  expect([objects.length, deletedKeys.length]).toEqual([1, 1]);
+  const {keys, deletedKeys} = await cloud.listChanges(initialCursor);
+  expect([keys.length, deletedKeys.length]).toEqual([1, 1]);
 });
 
 test('a save completes during an upload, and goes out with the next sync', async () => {

@@ -49,6 +49,7 @@ export function createFakeCloud({
 
   return {
     readObject,
+    readObjects: keys => Promise.all(keys.map(readObject)),
 
     async listKeys() {
       const feed = await loadFeed();
@@ -81,9 +82,7 @@ export function createFakeCloud({
       const keys = page.map(([key]) => key);
       const hasMore = changes.length > pageSize;
       return {
-        objects: keys
-          .filter(key => isStored(feed, key))
-          .map(key => ({key, read: () => readObject(key)})),
+        keys: keys.filter(key => isStored(feed, key)),
         deletedKeys: keys.filter(key => !isStored(feed, key)),
         cursor: formatSequence(
           hasMore ? page[pageSize - 1][1].sequence : feed.sequence,

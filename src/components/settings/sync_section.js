@@ -2,12 +2,12 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {observer} from 'mobx-react';
 import {ActivityIndicator} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useStores} from '../../stores/stores_context';
 import {useTheme} from '../../theme/theme';
 import {Row} from '../controls/row';
 import {Section} from '../controls/section';
 import {SwitchRow} from '../controls/switch_row';
+import {showSheet} from '../sheets/show_sheet';
 import {
   describeLastSync,
   describeProblem,
@@ -30,10 +30,7 @@ export const SyncSection = observer(function SyncSection() {
   };
 
   async function runAction() {
-    if (
-      !confirmation ||
-      (await SheetManager.show('confirmation', {payload: confirmation}))
-    ) {
+    if (!confirmation || (await showSheet('confirmation', confirmation))) {
       sync[name]();
     }
   }

@@ -28,6 +28,8 @@ export default [
     PRIMARY KEY (recordType, recordId)
   ) WITHOUT ROWID`,
   'CREATE INDEX syncRecordsByEntry ON syncRecords (entryId)',
+  `CREATE INDEX deletedPagesByEntry ON syncRecords (entryId)
+   WHERE recordType = 'page' AND isDeleted = 1`,
   'CREATE INDEX syncRecordsToUpload ON syncRecords (uploadPhase) WHERE isUploaded = 0',
 
   // The objects that the cloud is known to hold, all merged into the journal.

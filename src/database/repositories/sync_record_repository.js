@@ -51,10 +51,11 @@ export async function listSyncHeadersToUpload(session, {limit, excludedIds}) {
 /** Returns the entries that have lost all their pages to deletions. */
 export async function listEmptiedEntryIds(session) {
   const rows = await session.execute(
-    `SELECT id FROM entries
-     WHERE NOT EXISTS (SELECT 1 FROM pages WHERE entryId = entries.id)
-       AND EXISTS (SELECT 1 FROM syncRecords
-                   WHERE entryId = entries.id AND +recordType = 'page')`,
+    `SELECT DISTINCT entries.id
+     FROM syncRecords INDEXED BY deletedPagesByEntry
+       CROSS JOIN entries ON entries.id = entryId
+     WHERE recordType = 'page' AND isDeleted = 1
+       AND NOT EXISTS (SELECT 1 FROM pages WHERE pages.entryId = entries.id)`,
   );
   return rows.map(row => row.id);
 }

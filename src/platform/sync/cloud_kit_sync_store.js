@@ -53,19 +53,13 @@ export function createCloudKitSyncStore() {
       if (cursor === null) {
         await cloudKit.createZone().catch(rethrowAsSyncError);
       }
-      const {objects, deletedNames, token, hasMore} = await cloudKit
+      const {names, deletedNames, token, hasMore} = await cloudKit
         .fetchChanges(cursor)
         .catch(rethrowAsSyncError);
-      return {
-        objects: objects.map(({name, bytes}) => ({
-          key: name,
-          read: async () => bytes,
-        })),
-        deletedKeys: deletedNames,
-        cursor: token,
-        hasMore,
-      };
+      return {keys: names, deletedKeys: deletedNames, cursor: token, hasMore};
     },
+
+    readObjects: keys => cloudKit.fetchObjects(keys).catch(rethrowAsSyncError),
 
     async saveObjects(objects) {
       await modifyInBatches(cloudKit.saveObjects, objects);

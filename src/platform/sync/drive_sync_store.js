@@ -21,6 +21,7 @@ function ignoreNotFound(error) {
  */
 export function createDriveSyncStore({baseUrl} = {}) {
   let connection = null;
+  let listedSizesById = new Map();
 
   /** Play services caches the token; its account is requested once for each. */
   async function connect({interactive = false} = {}) {
@@ -50,20 +51,24 @@ export function createDriveSyncStore({baseUrl} = {}) {
 
   const callDrive = (...call) => callApi(connection.api, ...call);
 
-  function describeFile({id, size}) {
-    return {
-      key: id,
-      async read() {
-        const bytes = await callDrive('downloadFile', id).catch(ignoreNotFound);
-        if (bytes && bytes.length < Number(size)) {
-          throw new CodedError(
-            'network',
-            `Received ${bytes.length} of ${size} bytes of file ${id}`,
-          );
-        }
-        return bytes;
-      },
-    };
+  /** Returns the keys of `files`, and keeps their sizes to check their downloads. */
+  function registerFiles(files) {
+    listedSizesById = new Map(
+      files.filter(hasContent).map(({id, size}) => [id, Number(size)]),
+    );
+    return [...listedSizesById.keys()];
+  }
+
+  async function readObject(id) {
+    const bytes = await callDrive('downloadFile', id).catch(ignoreNotFound);
+    const size = listedSizesById.get(id);
+    if (bytes && bytes.length < size) {
+      throw new CodedError(
+        'network',
+        `Received ${bytes.length} of ${size} bytes of file ${id}`,
+      );
+    }
+    return bytes;
   }
 
   async function listPage(method, pageToken) {
@@ -79,7 +84,7 @@ export function createDriveSyncStore({baseUrl} = {}) {
   async function listFilePage({changeToken, fileToken}) {
     const {files, nextPageToken} = await listPage('listFiles', fileToken);
     return {
-      objects: files.filter(hasContent).map(describeFile),
+      keys: registerFiles(files),
       deletedKeys: [],
       cursor: JSON.stringify({changeToken, fileToken: nextPageToken}),
       hasMore: true,
@@ -92,9 +97,9 @@ export function createDriveSyncStore({baseUrl} = {}) {
       ...new Map(page.changes.map(change => [change.fileId, change])).values(),
     ];
     return {
-      objects: changes
-        .filter(change => !change.removed && hasContent(change.file))
-        .map(change => describeFile(change.file)),
+      keys: registerFiles(
+        changes.filter(change => !change.removed).map(change => change.file),
+      ),
       deletedKeys: changes
         .filter(change => change.removed)
         .map(change => change.fileId),
@@ -120,6 +125,8 @@ export function createDriveSyncStore({baseUrl} = {}) {
       const tokens = JSON.parse(cursor);
       return tokens.fileToken ? listFilePage(tokens) : listChangePage(tokens);
     },
+
+    readObjects: keys => waitForAll(keys.map(readObject)),
 
     saveObjects: objects =>
       waitForAll(

@@ -1,4 +1,5 @@
 import {CodedError} from '../../../src/utils/coded_error';
+import {waitForAll} from '../../../src/utils/wait_for_all';
 import {createSqliteDriver} from '../../support/sqlite_driver';
 import {createDevice} from '../support/device';
 
@@ -60,14 +61,9 @@ export async function createSimulatedDevice(cloud, random) {
 
   const store = {
     connect: cloud.connect,
-    async listChanges(cursor) {
-      const page = await sendRequest(() => cloud.listChanges(cursor));
-      const objects = page.objects.map(({key, read}) => ({
-        key,
-        read: () => sendRequest(read),
-      }));
-      return {...page, objects};
-    },
+    listChanges: cursor => sendRequest(() => cloud.listChanges(cursor)),
+    readObjects: keys =>
+      waitForAll(keys.map(key => sendRequest(() => cloud.readObject(key)))),
     saveObjects: objects => sendBatch('saveObjects', objects),
     deleteObjects: keys => sendBatch('deleteObjects', keys),
   };

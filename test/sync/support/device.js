@@ -188,9 +188,7 @@ export async function expectTexts(devices, texts) {
 
 /** Returns the bytes of all the cloud's objects as one string. */
 export async function readCloudText(cloud) {
-  const objects = await Promise.all(
-    (await cloud.listKeys()).map(cloud.readObject),
-  );
+  const objects = await cloud.readObjects(await cloud.listKeys());
   return objects.map(bytes => String.fromCharCode(...bytes)).join();
 }
 

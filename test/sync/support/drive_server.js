@@ -92,7 +92,7 @@ export async function startDriveServer({pageSize = 3} = {}) {
       return createFailure(400, 'invalid');
     }
     const changes = page.deletedKeys.map(fileId => ({fileId, removed: true}));
-    for (const {key} of page.objects) {
+    for (const key of page.keys) {
       const file = await describeFile(cloud, key);
       changes.push({fileId: key, removed: false, file});
     }

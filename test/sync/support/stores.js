@@ -131,12 +131,19 @@ export function setUpCloudKitStore() {
         .catch(() => {
           throw new CodedError('changeTokenExpired', 'CKError 21');
         });
-      const objects = [];
-      for (const {key, read} of page.objects) {
-        objects.push({name: key, base64: fromByteArray(await read())});
+      const {keys: names, deletedKeys: deletedNames, cursor, hasMore} = page;
+      return {names, deletedNames, token: cursor, hasMore};
+    },
+
+    async fetchObjects(names) {
+      const base64ByName = {};
+      for (const name of names) {
+        const bytes = await getZone(names).readObject(name);
+        if (bytes) {
+          base64ByName[name] = fromByteArray(bytes);
+        }
       }
-      const {deletedKeys: deletedNames, cursor, hasMore} = page;
-      return {objects, deletedNames, token: cursor, hasMore};
+      return base64ByName;
     },
   };
 

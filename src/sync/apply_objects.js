@@ -17,7 +17,7 @@ import {decodeSyncObject} from './sync_object';
 import {getStateId} from './sync_record';
 
 /** Decodes `bytes`, and also the ink in them if it could replace a stored page's. */
-async function readObject(session, bytes) {
+async function decodeObject(session, bytes) {
   const object = decodeSyncObject(bytes);
   const [{type, id, value}] = object.records;
   if (
@@ -31,10 +31,10 @@ async function readObject(session, bytes) {
   return object;
 }
 
-async function storeObject(session, {key, bytes}, actorId) {
+async function applyObject(session, {key, bytes}, actorId) {
   let object;
   try {
-    object = await readObject(session, bytes);
+    object = await decodeObject(session, bytes);
   } catch (error) {
     if (error.code !== 'corrupt' && error.code !== 'newerVersion') {
       throw error;
@@ -51,12 +51,12 @@ async function storeObject(session, {key, bytes}, actorId) {
 }
 
 /** Merges `objects`, each `{key, bytes}`, in one transaction. */
-export function storeObjects(run, objects) {
+export function applyObjects(run, objects) {
   return writeAfterStamping(
     run,
     async session => {
       for (const object of objects) {
-        await storeObject(session, object, run.actorId);
+        await applyObject(session, object, run.actorId);
       }
     },
     {origin: 'remote'},
@@ -70,7 +70,7 @@ export async function retryNewerObjects(run) {
     const bytes = await database.read(session =>
       getNewerObjectBytes(session, key),
     );
-    await storeObjects(run, [{key, bytes}]);
+    await applyObjects(run, [{key, bytes}]);
   }
   await database.write(queueDeferredUploads, {origin: 'derived'});
 }
