@@ -8,14 +8,17 @@ export const ContentEdits = types.model('ContentEdits').actions(self => {
   /** Records `undo(page)` and `redo(page)`, which open their page first. */
   function recordEdit(pageId, {undo, redo, mergeKey}) {
     const applyToPage = editPage => async () => {
-      const page = await self.openPage(pageId);
+      // No await for a loaded page, so that the next edit finds this one applied.
+      const page = self.getLoadedPage(pageId) ?? (await self.loadPage(pageId));
       if (page) {
+        self.showPage(self.pageIds.indexOf(pageId));
         editPage(page);
         self.scheduleSave();
       }
     };
     self.history.record({
       pageId,
+      isContentEdit: true,
       undo: applyToPage(undo),
       redo: applyToPage(redo),
       mergeKey: mergeKey && `${mergeKey}:${pageId}`,

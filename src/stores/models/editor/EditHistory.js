@@ -4,9 +4,9 @@ const MAX_STEP_COUNT = 300;
 const MERGE_INTERVAL_MS = 1500;
 
 /**
- * Undo and redo stacks. A step is `{pageId, undo, redo, mergeKey}`; `undo` and
- * `redo` may be async. Steps with one `mergeKey` and no pause between them, such
- * as keystrokes, become one.
+ * Undo and redo stacks. A step is `{pageId, undo, redo, isContentEdit, mergeKey}`;
+ * `undo` and `redo` may be async. Steps with one `mergeKey` and no pause between
+ * them, such as keystrokes, become one.
  */
 export const EditHistory = types
   .model('EditHistory', {canUndo: false, canRedo: false})
@@ -42,7 +42,7 @@ export const EditHistory = types
 
     return {
       record(step) {
-        const lastStep = undoSteps[undoSteps.length - 1];
+        const lastStep = self.getUndoStep();
         if (
           step.mergeKey &&
           step.mergeKey === lastStep?.mergeKey &&
@@ -60,14 +60,15 @@ export const EditHistory = types
         updateAvailability();
       },
 
-      undo(step = undoSteps[undoSteps.length - 1]) {
-        return transferStep(step, step?.undo, undoSteps, redoSteps);
-      },
+      getUndoStep: () => undoSteps[undoSteps.length - 1],
 
-      redo() {
-        const step = redoSteps[redoSteps.length - 1];
-        return transferStep(step, step?.redo, redoSteps, undoSteps);
-      },
+      getRedoStep: () => redoSteps[redoSteps.length - 1],
+
+      undo: (step = self.getUndoStep()) =>
+        transferStep(step, step?.undo, undoSteps, redoSteps),
+
+      redo: (step = self.getRedoStep()) =>
+        transferStep(step, step?.redo, redoSteps, undoSteps),
 
       /** Drops the steps of a page whose content was replaced from elsewhere. */
       forgetPage(pageId) {

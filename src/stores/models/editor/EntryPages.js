@@ -45,19 +45,16 @@ export const EntryPages = types
   .actions(self => {
     const {database, settings} = getEnv(self);
 
-    function discardPage(pageId) {
-      if (self.pagesById.delete(pageId)) {
-        self.history.forgetPage(pageId);
-      }
-    }
-
     /** Discards the pages that differ from `headers`, unless they hold unsaved work. */
-    function reconcilePages(headers) {
+    function reconcilePages(headers, removedPage) {
       const revisions = new Map(headers.map(row => [row.id, row.revision]));
       const pageIds = headers.map(header => header.id);
       for (const page of self.listKnownPages()) {
         if (!page.isUnsaved && revisions.get(page.id) !== page.revision) {
-          discardPage(page.id);
+          self.pagesById.delete(page.id);
+          if (page !== removedPage) {
+            self.history.forgetPage(page.id);
+          }
         } else if (!revisions.has(page.id)) {
           pageIds.splice(self.pageIds.indexOf(page.id), 0, page.id);
         }
@@ -73,7 +70,9 @@ export const EntryPages = types
           return;
         }
         if (knownPage?.revision !== row.revision) {
-          discardPage(row.id);
+          if (knownPage) {
+            self.history.forgetPage(row.id);
+          }
           self.pagesById.set(row.id, OpenPage.create({id: row.id}, {settings}));
         }
         if (!self.getLoadedPage(row.id)) {
@@ -142,8 +141,9 @@ export const EntryPages = types
       /**
        * Reads the entry and its page order again, and returns the stored entry.
        * Opens `pageId`, by default the open page, or else the page at its index.
+       * `removedPage` is a page that the user has just deleted; it keeps its undo steps.
        */
-      reloadPages: flow(function* (entryId, pageId) {
+      reloadPages: flow(function* (entryId, pageId, removedPage) {
         const {entry, headers, row} = yield database.read(async session => {
           const rows = await listPageHeaders(session, entryId);
           const header =
@@ -155,7 +155,7 @@ export const EntryPages = types
             row: header && (await getPage(session, header.id)),
           };
         });
-        reconcilePages(headers);
+        reconcilePages(headers, removedPage);
         if (row) {
           self.adoptRow(row);
         }

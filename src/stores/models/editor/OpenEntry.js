@@ -46,6 +46,7 @@ export const OpenEntry = types
   .actions(self => {
     const {database, notices} = getEnv(self);
     let undoNotice = null;
+    let pendingCommandCount = 0;
     // A neighbour that fails to load is read again when it is opened.
     const preloadNeighbours = () =>
       self.page && self.enqueueTask(self.loadNeighbours).catch(() => {});
@@ -90,6 +91,27 @@ export const OpenEntry = types
       }
     });
 
+    /**
+     * Calls `transferStep(step)`. An edit to a loaded page does not wait for the
+     * queue, where it would overwrite the writing that follows it.
+     */
+    async function runHistoryCommand(failureMessage, transferStep, step) {
+      if (
+        pendingCommandCount === 0 &&
+        step?.isContentEdit &&
+        self.getLoadedPage(step.pageId)
+      ) {
+        await transferStep(step);
+        await preloadNeighbours();
+        return true;
+      }
+      return self.runCommand(failureMessage, () => transferStep(step));
+    }
+
+    // A pending command may record or transfer a step, so the choice waits for it.
+    const selectStep = getStep =>
+      pendingCommandCount === 0 ? getStep() : undefined;
+
     return {
       /** `route` is the Editor route's parameters; `pageSize` is for a new entry. */
       load: flow(function* (route, pageSize) {
@@ -109,8 +131,11 @@ export const OpenEntry = types
 
       /** Runs `task` in the queue. Resolves to false, with a notice, if it fails. */
       async runCommand(failureMessage, task) {
+        pendingCommandCount += 1;
         try {
-          await self.enqueueTask(task);
+          await self.enqueueTask(task).finally(() => {
+            pendingCommandCount -= 1;
+          });
           await preloadNeighbours();
           return true;
         } catch {
@@ -138,13 +163,15 @@ export const OpenEntry = types
         );
       },
 
-      undo: step =>
-        self.runCommand('That couldn’t be undone.', () =>
-          self.history.undo(step),
-        ),
+      undo: (step = selectStep(self.history.getUndoStep)) =>
+        runHistoryCommand('That couldn’t be undone.', self.history.undo, step),
 
       redo: () =>
-        self.runCommand('That couldn’t be redone.', self.history.redo),
+        runHistoryCommand(
+          'That couldn’t be redone.',
+          self.history.redo,
+          selectStep(self.history.getRedoStep),
+        ),
 
       offerUndo(message, step) {
         notices.show(message, {label: 'Undo', onPress: () => self.undo(step)});

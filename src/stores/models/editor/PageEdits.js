@@ -29,7 +29,10 @@ export const PageEdits = types.model('PageEdits').actions(self => {
     );
   }
 
-  /** Returns what `reinsertPage` needs, or null if the page is gone. */
+  /**
+   * Returns what `reinsertPage` needs. Returns null if the page is gone, or was
+   * written on meanwhile, in which case its next save stores it again.
+   */
   async function removePage(pageId) {
     const page = await self.openPage(pageId);
     if (!page) {
@@ -39,9 +42,10 @@ export const PageEdits = types.model('PageEdits').actions(self => {
     const result = await writeAfterSaving(session =>
       deletePage(session, pageId),
     );
-    // Taken out by hand, so that the page's undo steps are not forgotten.
-    self.pagesById.delete(pageId);
-    await self.reloadPages(self.entry.id, pageId);
+    await self.reloadPages(self.entry.id, pageId, page);
+    if (page.isUnsaved) {
+      return null;
+    }
     page.unload();
     return {...result, page, pageIndex};
   }
