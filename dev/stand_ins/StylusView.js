@@ -1,6 +1,7 @@
 import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {addStylusListeners} from './stylus_listeners';
+import {addWheelListener} from './wheel_listener';
 
 /**
  * Pen and mouse are the stylus. A right click squeezes, a middle click double
@@ -24,6 +25,7 @@ export default function StylusView({
       return addStylusListeners(viewRef.current, () => handlersRef.current);
     }
   }, [enabled]);
+  useEffect(() => addWheelListener(viewRef.current), []);
 
   return (
     <View

@@ -90,6 +90,17 @@ for (const size of ['phone', 'tablet']) {
   });
 }
 
+for (const mode of ['Ink', 'Type']) {
+  test(`a mouse wheel scrolls the page in ${mode} mode`, async ({page}) => {
+    await openBlankPage(page, {size: 'tabletLandscape'});
+    await page.getByRole('radio', {name: mode}).click();
+    const {y} = await getPageBox(page);
+    await page.mouse.move(500, 400);
+    await page.mouse.wheel(0, 120);
+    await expect.poll(async () => (await getPageBox(page)).y).toBe(y - 120);
+  });
+}
+
 test('a pinch zooms about the fingers', async ({page}) => {
   await openBlankPage(page);
   const before = await getPageBox(page);
