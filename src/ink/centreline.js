@@ -133,23 +133,10 @@ export class CentrelineBuilder {
   }
 }
 
-/** Returns the box that the ink of `nodes` covers, in page points. */
-export function getNodeBounds(nodes) {
-  let left = Infinity;
-  let top = Infinity;
-  let right = -Infinity;
-  let bottom = -Infinity;
-  let margin = 0;
-  for (let index = 0; index < nodes.length; index++) {
-    const {x, y, radius} = nodes[index];
-    left = x < left ? x : left;
-    right = x > right ? x : right;
-    top = y < top ? y : top;
-    bottom = y > bottom ? y : bottom;
-    margin = radius > margin ? radius : margin;
-  }
+/** Converts the extent of a centreline and its greatest radius, in 1/32 pt, to its ink's bounds. */
+function createInkBounds(left, top, right, bottom, radius) {
   // Curve approximation and pencil grain reach slightly past the radius.
-  margin = margin * 1.1 + UNITS_PER_POINT / 2;
+  const margin = radius * 1.1 + UNITS_PER_POINT / 2;
   return {
     left: (left - margin) / UNITS_PER_POINT,
     top: (top - margin) / UNITS_PER_POINT,
@@ -158,12 +145,52 @@ export function getNodeBounds(nodes) {
   };
 }
 
+/** Returns the box that the ink of `nodes` covers, in page points. */
+export function getNodeBounds(nodes) {
+  const xs = nodes.map(node => node.x);
+  const ys = nodes.map(node => node.y);
+  return createInkBounds(
+    Math.min(...xs),
+    Math.min(...ys),
+    Math.max(...xs),
+    Math.max(...ys),
+    Math.max(...nodes.map(node => node.radius)),
+  );
+}
+
+/**
+ * Returns a box that holds a finished stroke's ink, in page points. It reads the
+ * samples, so that a page is indexed without building any centreline.
+ */
+export const getStrokeBounds = memoiseByObject(({tool, width, samples}) => {
+  let left = samples[0];
+  let top = samples[1];
+  let right = left;
+  let bottom = top;
+  const {length} = samples;
+  for (let index = SAMPLE_STRIDE; index < length; index += SAMPLE_STRIDE) {
+    const x = samples[index];
+    const y = samples[index + 1];
+    if (x < left) {
+      left = x;
+    } else if (x > right) {
+      right = x;
+    }
+    if (y < top) {
+      top = y;
+    } else if (y > bottom) {
+      bottom = y;
+    }
+  }
+  const radius = (width / 2) * UNITS_PER_POINT * WIDTH_FACTORS[tool](1);
+  return createInkBounds(left, top, right, bottom, radius);
+});
+
 /** Returns `{nodes, bounds}` for a finished stroke. */
 export const getCentreline = memoiseByObject(stroke => {
   const builder = new CentrelineBuilder(stroke);
   builder.update(stroke.samples);
-  const nodes = builder.getNodes();
-  return {nodes, bounds: getNodeBounds(nodes)};
+  return {nodes: builder.getNodes(), bounds: getStrokeBounds(stroke)};
 });
 
 export function getMidpoint(first, second) {

@@ -6,6 +6,12 @@ export function getCellKey(column, row) {
   return row * KEYS_PER_ROW + column;
 }
 
+export function getCellBounds(cellKey, cellSize) {
+  const left = (cellKey % KEYS_PER_ROW) * cellSize;
+  const top = Math.floor(cellKey / KEYS_PER_ROW) * cellSize;
+  return {left, top, right: left + cellSize, bottom: top + cellSize};
+}
+
 /** Returns the keys of the square cells of `cellSize` that `bounds` overlaps. */
 export function getCellKeys({left, top, right, bottom}, cellSize) {
   const firstColumn = Math.floor(Math.max(0, left) / cellSize);

@@ -1,5 +1,5 @@
 import {doBoundsOverlap} from './bounds';
-import {getCentreline} from './centreline';
+import {getStrokeBounds} from './centreline';
 import {LiveStroke} from './live_stroke';
 import {isValidPoint} from './stroke';
 
@@ -35,9 +35,10 @@ export class InkInput {
   /**
    * Starts a contact with `tool` (`{tool, colour, width}`) on `ink`. A stroke
    * wholly outside `pageBounds` is dropped. When the contact has changed `ink`
-   * and ends, it calls `onStroke(stroke)` or `onErase(strokes)`.
+   * and ends, it calls `onStroke(stroke)` or `onErase(strokes)`. `tileSize` is
+   * LiveStroke's.
    */
-  begin({ink, tool, pageBounds, visibleBounds, onStroke, onErase}) {
+  begin({ink, tool, pageBounds, visibleBounds, tileSize, onStroke, onErase}) {
     this.end();
     this.contact = {
       ink,
@@ -45,7 +46,8 @@ export class InkInput {
       visibleBounds,
       onStroke,
       onErase,
-      liveStroke: tool.tool === 'eraser' ? null : new LiveStroke(tool),
+      liveStroke:
+        tool.tool === 'eraser' ? null : new LiveStroke(tool, tileSize),
       eraserRadius: tool.width / 2,
       erasedStrokes: [],
       firstPoint: null,
@@ -101,7 +103,7 @@ export class InkInput {
     const stroke = this.getStrokeInProgress();
     const contact = this.takeContact();
     if (stroke !== null) {
-      if (doBoundsOverlap(getCentreline(stroke).bounds, contact.pageBounds)) {
+      if (doBoundsOverlap(getStrokeBounds(stroke), contact.pageBounds)) {
         contact.ink.add(stroke);
         contact.onStroke(stroke);
       }

@@ -1,21 +1,28 @@
-import {uniteBounds} from './bounds';
 import {CentrelineBuilder, getMidpoint, getNodeBounds} from './centreline';
+import {getCellBounds, getCellKeys} from './grid';
+import {TILE_SIZE} from './page_ink';
 import {TOOL_FILLS} from './shapes';
 import {appendSample, createStrokeStyle, UNITS_PER_POINT} from './stroke';
 
 const SEGMENT_NODE_COUNT = 16;
+const BATCH_SEGMENT_COUNT = 16;
 
 /**
- * The stroke under the stylus. Its geometry is a list of frozen `segments` and
- * a short tail, so a new sample costs the same at any stroke length. A segment
- * or tail is `{paths, bounds}`, with one path for each of the tool's fills.
+ * The stroke under the stylus. Its geometry is finished segments and a short
+ * tail, each `{paths, bounds}` with one path for each of the tool's fills.
+ *
+ * `batches` holds the segments as immutable `{bounds, segments}`: a few segments
+ * that overlap one tile of `tileSize`. A new segment replaces one batch in each
+ * of its tiles, so a sample costs the same to draw at any stroke length.
  */
 export class LiveStroke {
-  constructor(style) {
+  constructor(style, tileSize = TILE_SIZE) {
     this.style = createStrokeStyle(style);
+    this.tileSize = tileSize;
     this.samples = [];
-    this.segments = [];
-    this.segmentBounds = null;
+    this.batches = [];
+    this.batchIndexesByTile = new Map();
+    this.segmentCount = 0;
     this.builder = new CentrelineBuilder(this.style);
     this.tailIndex = 0;
     this.startTime = null;
@@ -35,13 +42,25 @@ export class LiveStroke {
         ...nodes.slice(this.tailIndex, endIndex),
         getMidpoint(nodes[endIndex - 1], nodes[endIndex]),
       ]);
-      this.segments.push(segment);
-      this.segmentBounds = uniteBounds(
-        this.segmentBounds ?? segment.bounds,
-        segment.bounds,
-      );
+      this.addSegment(segment);
       this.tailIndex = endIndex;
     }
+  }
+
+  addSegment(segment) {
+    const {batches, batchIndexesByTile, tileSize} = this;
+    for (const tileKey of getCellKeys(segment.bounds, tileSize)) {
+      const batch = batches[batchIndexesByTile.get(tileKey)];
+      const isOpen = batch?.segments.length < BATCH_SEGMENT_COUNT;
+      if (!isOpen) {
+        batchIndexesByTile.set(tileKey, batches.length);
+      }
+      batches[batchIndexesByTile.get(tileKey)] = {
+        bounds: getCellBounds(tileKey, tileSize),
+        segments: isOpen ? [...batch.segments, segment] : [segment],
+      };
+    }
+    this.segmentCount += 1;
   }
 
   // Segments meet at midpoints between nodes, which lie on the centreline.

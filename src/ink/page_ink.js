@@ -1,27 +1,24 @@
-import {doBoundsOverlap} from './bounds';
-import {getCentreline} from './centreline';
+import {doBoundsOverlap, uniteBounds} from './bounds';
+import {getStrokeBounds} from './centreline';
 import {getCellKeys} from './grid';
 import {isStrokeHit} from './hit_test';
+import {memoiseByObject} from './memoise';
 import {isUnderInk} from './shapes';
 
 /** The side of a render tile, in page points. */
 export const TILE_SIZE = 128;
-const HIT_CELL_SIZE = 32;
 const CHUNK_STROKE_COUNT = 16;
 // Subtracted from the keys of highlighter chunks, so that they sort first.
 const UNDER_INK_KEY_OFFSET = 2 ** 30;
 const NO_CHUNKS = [];
 
-function addToSetMap(map, key, value) {
-  if (!map.has(key)) {
-    map.set(key, new Set());
-  }
-  map.get(key).add(value);
-}
+const getChunkBounds = memoiseByObject(({strokes}) =>
+  strokes.map(getStrokeBounds).reduce(uniteBounds),
+);
 
 /**
  * One page's strokes. Adding, removing and restoring a stroke touch only the
- * index cells and render tiles that it overlaps.
+ * tiles that it overlaps, which serve both the renderer and the eraser.
  *
  * A tile is an immutable array of chunks in drawing order, and a chunk is an
  * immutable `{key, strokes}` of strokes written at about the same time. A change
@@ -32,7 +29,6 @@ export class PageInk {
     // Indexed by sequence number; a removed stroke leaves null.
     this.slots = [];
     this.sequenceNumbers = new WeakMap();
-    this.hitCells = new Map();
     this.tiles = new Map();
     this.tileListeners = new Map();
     this.strokeCount = 0;
@@ -62,18 +58,20 @@ export class PageInk {
       } else if (this.has(stroke)) {
         continue;
       }
-      const {bounds} = getCentreline(stroke);
-      this.slots[this.sequenceNumbers.get(stroke)] = stroke;
+      const sequenceNumber = this.sequenceNumbers.get(stroke);
+      const {top} = getStrokeBounds(stroke);
+      this.slots[sequenceNumber] = stroke;
       this.strokeCount += 1;
-      this.lowestStrokeTop = Math.max(this.lowestStrokeTop, bounds.top);
-      for (const key of getCellKeys(bounds, HIT_CELL_SIZE)) {
-        addToSetMap(this.hitCells, key, stroke);
-      }
-      this.updateChunks(stroke, members =>
-        [...members, stroke].sort(
-          (a, b) => this.sequenceNumbers.get(a) - this.sequenceNumbers.get(b),
-        ),
-      );
+      this.lowestStrokeTop = Math.max(this.lowestStrokeTop, top);
+      this.updateChunks(stroke, members => {
+        let index = members.length;
+        while (this.sequenceNumbers.get(members[index - 1]) > sequenceNumber) {
+          index -= 1;
+        }
+        const nextMembers = members.slice();
+        nextMembers.splice(index, 0, stroke);
+        return nextMembers;
+      });
     }
   }
 
@@ -82,12 +80,8 @@ export class PageInk {
       if (!this.has(stroke)) {
         continue;
       }
-      const {bounds} = getCentreline(stroke);
       this.slots[this.sequenceNumbers.get(stroke)] = null;
       this.strokeCount -= 1;
-      for (const key of getCellKeys(bounds, HIT_CELL_SIZE)) {
-        this.hitCells.get(key).delete(stroke);
-      }
       this.updateChunks(stroke, members =>
         members.filter(member => member !== stroke),
       );
@@ -103,12 +97,16 @@ export class PageInk {
       bottom: Math.max(from.y, to.y) + radius,
     };
     const candidates = new Set();
-    for (const key of getCellKeys(area, HIT_CELL_SIZE)) {
-      this.hitCells.get(key)?.forEach(stroke => candidates.add(stroke));
+    for (const tileKey of getCellKeys(area, TILE_SIZE)) {
+      for (const chunk of this.getTile(tileKey)) {
+        if (doBoundsOverlap(getChunkBounds(chunk), area)) {
+          chunk.strokes.forEach(stroke => candidates.add(stroke));
+        }
+      }
     }
     return [...candidates].filter(
       stroke =>
-        doBoundsOverlap(getCentreline(stroke).bounds, area) &&
+        doBoundsOverlap(getStrokeBounds(stroke), area) &&
         isStrokeHit(stroke, from, to, radius),
     );
   }
@@ -119,7 +117,10 @@ export class PageInk {
 
   /** Calls `listener` when the tile changes. Returns the unsubscribe function. */
   subscribeToTile(tileKey, listener) {
-    addToSetMap(this.tileListeners, tileKey, listener);
+    if (!this.tileListeners.has(tileKey)) {
+      this.tileListeners.set(tileKey, new Set());
+    }
+    this.tileListeners.get(tileKey).add(listener);
     return () => this.tileListeners.get(tileKey).delete(listener);
   }
 
@@ -127,8 +128,7 @@ export class PageInk {
     const key =
       Math.floor(this.sequenceNumbers.get(stroke) / CHUNK_STROKE_COUNT) -
       (isUnderInk(stroke) ? UNDER_INK_KEY_OFFSET : 0);
-    const {bounds} = getCentreline(stroke);
-    for (const tileKey of getCellKeys(bounds, TILE_SIZE)) {
+    for (const tileKey of getCellKeys(getStrokeBounds(stroke), TILE_SIZE)) {
       const chunks = this.getTile(tileKey).slice();
       let index = chunks.length;
       while (index > 0 && chunks[index - 1].key >= key) {

@@ -8,7 +8,7 @@ import {
   writeStrokeStyle,
   writeUnsigned,
 } from './binary';
-import {getCentreline} from './centreline';
+import {getCentreline, getStrokeBounds} from './centreline';
 import {getSquaredDistanceToSegment} from './hit_test';
 import {memoiseByObject} from './memoise';
 import {sortForDrawing} from './shapes';
@@ -68,6 +68,11 @@ const encodePolyline = memoiseByObject(stroke => {
   return Uint8Array.from(bytes);
 });
 
+/** Caches the part of a thumbnail that each of `strokes` contributes. */
+export function precomputeThumbnail(strokes) {
+  strokes.forEach(encodePolyline);
+}
+
 function hasSameStyle(first, second) {
   return (
     first.tool === second?.tool &&
@@ -97,7 +102,7 @@ export function createThumbnail({
   );
   const parts = [header, text];
   sortForDrawing(strokes)
-    .filter(stroke => getCentreline(stroke).bounds.top < height)
+    .filter(stroke => getStrokeBounds(stroke).top < height)
     .forEach((stroke, index, visibleStrokes) => {
       if (!hasSameStyle(stroke, visibleStrokes[index - 1])) {
         const style = [STYLE_MARKER];

@@ -28,8 +28,9 @@ test('has the centreline of the stroke that it becomes', () => {
 test('its segments and tail cover every sample', () => {
   const points = createLoopPoints(300);
   const liveStroke = writeLiveStroke(points);
-  const polygons = [...liveStroke.segments, liveStroke.getTail()].flatMap(
-    ({paths}) => parsePolygons(paths[0]),
+  const segments = liveStroke.batches.flatMap(batch => batch.segments);
+  const polygons = [...segments, liveStroke.getTail()].flatMap(({paths}) =>
+    parsePolygons(paths[0]),
   );
   expect(points.filter(point => !isFilled(polygons, point))).toEqual([]);
 });
@@ -37,6 +38,21 @@ test('its segments and tail cover every sample', () => {
 test('its tail stays short in a long stroke', () => {
   const [tailPath] = writeLiveStroke(createLoopPoints(5000)).getTail().paths;
   expect(tailPath.length).toBeLessThan(1000);
+});
+
+test('a sample redraws few segments, however long a scribble in one spot is', () => {
+  const points = createLoopPoints(5000).map((point, index) => ({
+    ...point,
+    x: point.x - index / 8,
+  }));
+  const liveStroke = writeLiveStroke(points.slice(0, -40));
+  const batchesBefore = [...liveStroke.batches];
+  liveStroke.addPoints(points.slice(-40));
+  const redrawnSegments = liveStroke.batches
+    .filter(batch => !batchesBefore.includes(batch))
+    .flatMap(batch => batch.segments);
+  expect(redrawnSegments.length).toBeGreaterThan(0);
+  expect(redrawnSegments.length).toBeLessThan(liveStroke.segmentCount / 8);
 });
 
 test('draws predicted points without storing them', () => {

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStores} from '../../stores/stores_context';
 import {PageCanvas} from '../paper/page_canvas';
 import {useRadialMenu} from './radial_menu/use_radial_menu';
+import {useThumbnailPrecomputation} from './use_thumbnail_precomputation';
 
 function createCanvasPage(page, number) {
   if (!page) {
@@ -34,6 +35,7 @@ export const EditorCanvas = observer(function EditorCanvasView({
   const {openMenu} = useRadialMenu(openEntry);
   const viewRef = useRef(null);
   const {page, previousPage, nextPage, pageIndex} = openEntry;
+  useThumbnailPrecomputation(page.getInk());
 
   function handleStrokeProgress() {
     if (!openEntry.page.isGestureActive) {

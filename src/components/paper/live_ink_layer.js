@@ -7,36 +7,51 @@ import {getPageNumberColour, resolveStrokeColour} from '../../ink/colours';
 import {isUnderInk, TOOL_FILLS} from '../../ink/shapes';
 import {InkSvg} from './ink_svg';
 
-// An Svg grows in steps of this many points, so that most samples need no layout.
+// The tail's Svg grows in steps of this many points, so most samples need no layout.
 const SIZE_STEP = 48;
 
-function getSvgBounds(bounds, visibleBounds, scale) {
-  return intersectBounds(alignBounds(bounds, SIZE_STEP / scale), visibleBounds);
-}
-
-const Segment = memo(function Segment({path, colour}) {
-  return <Path d={path} fill={colour} />;
-});
-
-/** Renders again only when `segmentBounds` is replaced, once for each segment. */
-const FrozenSegments = memo(function FrozenSegments({
-  segments,
-  segmentBounds,
-  visibleBounds,
+const SegmentBatch = memo(function SegmentBatch({
+  batch,
   fillIndex,
   colour,
   scale,
 }) {
+  const path = batch.segments.map(({paths}) => paths[fillIndex]).join('');
   return (
-    <InkSvg
-      bounds={getSvgBounds(segmentBounds, visibleBounds, scale)}
-      scale={scale}>
-      {segments.map(({paths}, index) => (
-        <Segment key={index} path={paths[fillIndex]} colour={colour} />
-      ))}
+    <InkSvg bounds={batch.bounds} scale={scale}>
+      <Path d={path} fill={colour} />
     </InkSvg>
   );
 });
+
+/** `batches` is mutable, so `segmentCount` is what makes this render again. */
+const FinishedSegments = memo(function FinishedSegments({
+  batches,
+  segmentCount,
+  ...batchProps
+}) {
+  return batches.map((batch, index) => (
+    <SegmentBatch key={index} batch={batch} {...batchProps} />
+  ));
+});
+
+/**
+ * Composites `children`, which are positioned on the page, at `opacity`. It
+ * covers only `bounds`, because Android gives it a bitmap of its own size.
+ */
+function TranslucentGroup({bounds, scale, opacity, children}) {
+  const left = Math.floor(bounds.left * scale);
+  const top = Math.floor(bounds.top * scale);
+  const width = Math.ceil(bounds.right * scale) - left;
+  const height = Math.ceil(bounds.bottom * scale) - top;
+  return (
+    <View
+      needsOffscreenAlphaCompositing
+      style={[styles.layer, {left, top, width, height, opacity}]}>
+      <View style={[styles.layer, {left: -left, top: -top}]}>{children}</View>
+    </View>
+  );
+}
 
 function EraserOutline({eraser: {x, y, radius}, scale, pageColour}) {
   const style = {
@@ -82,31 +97,32 @@ export const LiveInkLayer = memo(function LiveInkLayer({
 
   const {liveStroke, tail, visibleBounds} = preview;
   const colour = resolveStrokeColour(liveStroke.style, pageColour);
-  // Segments overlap at their ends, so they are opaque inside a translucent View.
+  const tailBounds = intersectBounds(
+    alignBounds(tail.bounds, SIZE_STEP / scale),
+    visibleBounds,
+  );
+  // Segments overlap at their ends, so they are opaque inside a translucent group.
   return TOOL_FILLS[liveStroke.style.tool].map(({getOpacity}, fillIndex) => (
-    <View
+    <TranslucentGroup
       key={fillIndex}
-      needsOffscreenAlphaCompositing
-      style={[StyleSheet.absoluteFill, {opacity: getOpacity(pageColour)}]}>
-      {liveStroke.segmentBounds && (
-        <FrozenSegments
-          segments={liveStroke.segments}
-          segmentBounds={liveStroke.segmentBounds}
-          visibleBounds={visibleBounds}
-          fillIndex={fillIndex}
-          colour={colour}
-          scale={scale}
-        />
-      )}
-      <InkSvg
-        bounds={getSvgBounds(tail.bounds, visibleBounds, scale)}
-        scale={scale}>
+      bounds={visibleBounds}
+      scale={scale}
+      opacity={getOpacity(pageColour)}>
+      <FinishedSegments
+        batches={liveStroke.batches}
+        segmentCount={liveStroke.segmentCount}
+        fillIndex={fillIndex}
+        colour={colour}
+        scale={scale}
+      />
+      <InkSvg bounds={tailBounds} scale={scale}>
         <Path d={tail.paths[fillIndex]} fill={colour} />
       </InkSvg>
-    </View>
+    </TranslucentGroup>
   ));
 });
 
 const styles = StyleSheet.create({
+  layer: {position: 'absolute'},
   eraser: {position: 'absolute', borderWidth: 1},
 });

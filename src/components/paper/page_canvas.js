@@ -51,8 +51,7 @@ import {useStableCallback} from './use_stable_callback';
  *   points: the stylus, else its last sample, else the centre.
  * @param {({x, y, action}) => void} props.onDoubleTap Of the stylus; likewise.
  * @param {object} props.ref Receives `getStrokeInProgress()` (a stroke that is
- *   not yet in `page.ink`, or null), `finishStroke()`, `focusText()`,
- *   `blurText()` and `toggleZoom()`.
+ *   not yet in `page.ink`, or null) and `toggleZoom()`.
  */
 export function PageCanvas({
   ref,
@@ -109,9 +108,6 @@ export function PageCanvas({
     () => ({
       getStrokeInProgress: () =>
         openPageRef.current?.getStrokeInProgress() ?? null,
-      finishStroke: () => openPageRef.current?.finishStroke(),
-      focusText: () => openPageRef.current?.focusText(),
-      blurText: () => openPageRef.current?.blurText(),
       toggleZoom: () => openPageRef.current?.toggleZoom(),
     }),
     [],
@@ -123,10 +119,7 @@ export function PageCanvas({
       samples[samples.length - 1] ?? lastSampleRef.current;
     if (phase === 'begin') {
       isDown.set(true);
-      contactCount.set(count => {
-        'worklet';
-        return count + 1;
-      });
+      contactCount.set(count => count + 1);
       pager.position.set(page.number);
       setHasSeenStylus(true);
       onStylusContact?.(true);

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
-import {getCentreline} from '../../ink/centreline';
+import {getStrokeBounds} from '../../ink/centreline';
 import {resolveInkColour} from '../../ink/colours';
 import {getLineSpacing, getPageHeight} from '../../ink/page_layout';
 import {RuledText} from './ruled_text';
@@ -22,7 +22,7 @@ export function PagePreview({page, paper, width}) {
     lineSpacing: getLineSpacing(page, paper),
   };
   const lowestStrokeTop = strokes.reduce(
-    (lowest, stroke) => Math.max(lowest, getCentreline(stroke).bounds.top),
+    (lowest, stroke) => Math.max(lowest, getStrokeBounds(stroke).top),
     0,
   );
   const pageLayout = {

@@ -1,10 +1,10 @@
 import {
   memo,
+  startTransition,
   useCallback,
   useEffect,
   useImperativeHandle,
   useMemo,
-  useRef,
   useState,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -21,6 +21,7 @@ import {
   getPageHeight,
 } from '../../ink/page_layout';
 import {SHADOWS} from '../../theme/tokens';
+import {isShallowEqual} from './is_shallow_equal';
 import {PageInkLayers} from './page_ink_layers';
 import {PageNumber} from './page_number';
 import {Ruling} from './ruling';
@@ -35,19 +36,26 @@ const PAGE_GAP = 12;
 // A neighbour's ink is drawn after the open page's, and after a turn has ended.
 const NEIGHBOUR_DELAY_MS = 300;
 
-function useHasElapsed(delay) {
-  const [hasElapsed, setHasElapsed] = useState(false);
+/**
+ * Returns whether to draw the page's ink. A neighbour's is drawn in a transition,
+ * which React splits into short tasks and interrupts for the stylus.
+ */
+function useShouldDrawInk(isOpen) {
+  const [shouldDraw, setShouldDraw] = useState(isOpen);
+  if (isOpen && !shouldDraw) {
+    setShouldDraw(true);
+  }
   useEffect(() => {
-    const timer = setTimeout(() => setHasElapsed(true), delay);
+    if (shouldDraw) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => startTransition(() => setShouldDraw(true)),
+      NEIGHBOUR_DELAY_MS,
+    );
     return () => clearTimeout(timer);
-  }, [delay]);
-  return hasElapsed;
-}
-
-function isShallowEqual(first, second) {
-  return Object.keys({...first, ...second}).every(
-    key => first[key] === second[key],
-  );
+  }, [shouldDraw]);
+  return shouldDraw;
 }
 
 // A render sends every gesture's configuration to the native side again.
@@ -117,13 +125,9 @@ export const PageView = memo(function PageView({
   });
   const gesture = useSimultaneousGestures(fingerGesture, ...navigationGestures);
 
-  const textInputRef = useRef(null);
   useImperativeHandle(ref, () => ({
     handleStylusSamples,
     getStrokeInProgress: () => input.getStrokeInProgress(),
-    finishStroke: () => input.end(),
-    focusText: () => textInputRef.current?.focus(),
-    blurText: () => textInputRef.current?.blur(),
     toggleZoom: () =>
       scheduleOnUI(toggleZoom, camera, viewport, {x: 0, y: viewport.topInset}),
   }));
@@ -144,7 +148,7 @@ export const PageView = memo(function PageView({
   const [wasOpen, setWasOpen] = useState(false);
   useEffect(() => setWasOpen(isOpen), [isOpen]);
 
-  const hasDelayElapsed = useHasElapsed(NEIGHBOUR_DELAY_MS);
+  const shouldDrawInk = useShouldDrawInk(isOpen);
   const {position} = pager;
   const {number} = page;
   const stride = viewSize.width + PAGE_GAP;
@@ -170,7 +174,7 @@ export const PageView = memo(function PageView({
               top={region.top}
               bottom={region.bottom}
             />
-            {ink && (isOpen || wasOpen || hasDelayElapsed) && (
+            {ink && shouldDrawInk && (
               <PageInkLayers
                 ink={ink}
                 input={input}
@@ -186,7 +190,6 @@ export const PageView = memo(function PageView({
               testID={isOpen ? 'page-number' : undefined}
             />
             <TypedTextLayer
-              inputRef={textInputRef}
               typedText={page.typedText}
               textRevision={page.textRevision}
               pageLayout={pageLayout}

@@ -23,7 +23,6 @@ function getTextThroughWord(text, index) {
  * number of lines and the caret's line.
  */
 function PageTextInput({
-  inputRef,
   initialText,
   pageLayout,
   paper,
@@ -65,7 +64,6 @@ function PageTextInput({
       </View>
       <TextInput
         {...RULED_TEXT_PROPS}
-        ref={inputRef}
         aria-label="Page text"
         multiline
         scrollEnabled={false}

@@ -8,6 +8,7 @@ import {
 } from 'react-native-reanimated';
 import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 
+import {isShallowEqual} from './is_shallow_equal';
 import {clampCamera, getRenderRegion, isZoomed, zoomCamera} from './viewport';
 
 const TRANSITION = {duration: 220};
@@ -99,9 +100,10 @@ export function useCamera(viewport) {
     () => ({x, y, scale, rasterScale}),
     [x, y, scale, rasterScale],
   );
-  const [region, setRegion] = useState(() =>
+  const [initialRegion] = useState(() =>
     getRenderRegion(viewport, initial, initial.scale),
   );
+  const [region, setRegion] = useState(initialRegion);
 
   const previousViewportRef = useRef(viewport);
   useLayoutEffect(() => {
@@ -120,7 +122,7 @@ export function useCamera(viewport) {
         rasterScale.get(),
       ),
     (next, previous) => {
-      if (Object.keys(next).some(key => next[key] !== previous?.[key])) {
+      if (!isShallowEqual(next, previous ?? initialRegion)) {
         scheduleOnRN(setRegion, next);
       }
     },

@@ -3,6 +3,7 @@ import {PointerType, usePanGesture} from 'react-native-gesture-handler';
 
 import {getPageBounds} from '../../ink/bounds';
 import {InkInput} from '../../ink/ink_input';
+import {TILE_SIZE} from '../../ink/page_ink';
 import {DEFAULT_WIDTHS} from '../../ink/tools';
 import {stopCamera} from './use_camera';
 import {getVisibleBounds} from './viewport';
@@ -30,7 +31,11 @@ export function useInkInput({
   const contactRef = useRef(null);
 
   // Keeps the stroke in progress when the page closes or changes mode under it.
-  useLayoutEffect(() => () => input.end(), [input, isEnabled, page.ink]);
+  // A rotation moves the page, so later samples would join it with a stray line.
+  useLayoutEffect(
+    () => () => input.end(),
+    [input, isEnabled, page.ink, viewport.width],
+  );
 
   function begin(source, contactTool) {
     const position = stopCamera(camera);
@@ -45,6 +50,7 @@ export function useInkInput({
           : contactTool,
       pageBounds: getPageBounds(page),
       visibleBounds: getVisibleBounds(viewport, position),
+      tileSize: TILE_SIZE / Math.max(1, position.scale),
       onStroke: stroke => onStroke(stroke, page.id),
       onErase: strokes => onErase(strokes, page.id),
     });

@@ -85,7 +85,7 @@ export function useNavigationGestures({
         !isZoomed(viewport, camera.scale.get()) &&
         Math.abs(dx) > Math.abs(dy) * SWIPE_SLOPE;
       panAction.set(isSwipe ? 'swipe' : 'scroll');
-      if (isOneFinger && isInkMode) {
+      if (isOneFinger && isInkMode && event.pointerType === PointerType.TOUCH) {
         scheduleOnRN(onFingerDrag);
       }
     },

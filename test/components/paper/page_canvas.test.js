@@ -18,6 +18,12 @@ const PAPER = {
 };
 const SAMPLES = createLinePoints({x: 30, y: 20}, {x: 30, y: 60});
 
+function resizeCanvas(layout) {
+  fireEvent(screen.getByTestId('page-canvas'), 'layout', {
+    nativeEvent: {layout},
+  });
+}
+
 /** Renders a 390 pt page at half size. `update(props, pageFields)` renders again. */
 function renderCanvas(pageFields) {
   const page = {
@@ -50,9 +56,7 @@ function renderCanvas(pageFields) {
     </GestureHandlerRootView>
   );
   render(createElement());
-  fireEvent(screen.getByTestId('page-canvas'), 'layout', {
-    nativeEvent: {layout: {width: 195, height: 400}},
-  });
+  resizeCanvas({width: 195, height: 400});
   return {
     ...props,
     page,
@@ -112,6 +116,15 @@ test.each([
   expect(canvas.onStroke.mock.calls).toEqual([
     [...canvas.page.ink.getStrokes(), 'first'],
   ]);
+});
+
+test('a rotation ends the stroke in progress without a stray line', () => {
+  const {page} = renderCanvas();
+  sendSamples('begin', SAMPLES);
+  resizeCanvas({width: 400, height: 195});
+  sendSamples('end', [{x: 340, y: 30, pressure: 0.5, t: 900}]);
+  const [stroke] = page.ink.getStrokes();
+  expect(getStrokePoints(stroke).at(-1)).toMatchObject({x: 60, y: 120});
 });
 
 test('a page with unreadable ink takes no stroke', () => {

@@ -1,0 +1,6 @@
+export function isShallowEqual(first, second) {
+  'worklet';
+  return Object.keys({...first, ...second}).every(
+    key => first[key] === second[key],
+  );
+}
