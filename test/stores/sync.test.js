@@ -74,6 +74,15 @@ test('recovers by itself once the cloud is back', async () => {
   expect(sync.status).toBe('idle');
 });
 
+test('is not idle while a local record cannot be uploaded', async () => {
+  await addFolder();
+  await getEnv(sync).database.write(session =>
+    session.execute("UPDATE folders SET createdAt = 'invalid'"),
+  );
+  await turnSyncOn();
+  expect([sync.status, sync.problem]).toEqual(['error', 'invalidRecord']);
+});
+
 test('uploads after a save', async () => {
   await turnSyncOn();
   await addFolder();

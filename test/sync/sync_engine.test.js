@@ -10,7 +10,7 @@ import {
   syncDevices,
   syncOneBatch,
 } from './support/device';
-import {cloneDatabase} from './support/journal';
+import {cloneDatabase, createBackup, restoreBackup} from './support/journal';
 
 let cloud, first, second, pageId, entryId;
 
@@ -77,6 +77,21 @@ test('edits on a database and its clone are a conflict, not a replacement', asyn
     pages: ['on the clone'],
     versions: ['on the old device again'],
   });
+});
+
+test('a new device that restores a backup and then syncs duplicates nothing', async () => {
+  const third = await createDevice(cloud);
+  await restoreBackup(third, await createBackup(first));
+  await expectTexts([third, first], {pages: ['original'], versions: []});
+});
+
+test('an old backup on a new device does not replace a later edit', async () => {
+  const backup = await createBackup(first);
+  await first.writePage({pageId, typedText: 'later'});
+  await first.sync();
+  const third = await createDevice(cloud);
+  await restoreBackup(third, backup);
+  await expectTexts([third, first], {pages: ['later'], versions: ['original']});
 });
 
 test('turning sync off stops a run before its next upload', async () => {
