@@ -56,7 +56,7 @@ export function PagePreview({page, paper, width}) {
       <RuledText
         pageLayout={pageLayout}
         scale={scale}
-        style={{color: resolveInkColour(paper.inkColour, paper.pageColour)}}
+        colour={resolveInkColour(paper.inkColour, paper.pageColour)}
         onLineCount={setTextLineCount}>
         {typedText}
       </RuledText>

@@ -60,10 +60,15 @@ function useShouldDrawInk(isOpen) {
 
 // A render sends every gesture's configuration to the native side again.
 function arePropsEqual(previous, next) {
-  return Object.keys(next).every(name =>
+  // The input is uncontrolled, so a keystroke changes nothing else on the page.
+  const isTyping = next.isOpen && next.mode === 'type';
+  const page = isTyping
+    ? {...next.page, typedText: previous.page.typedText}
+    : next.page;
+  return Object.entries({...next, page}).every(([name, value]) =>
     RECORD_PROPS.includes(name)
-      ? isShallowEqual(previous[name], next[name])
-      : previous[name] === next[name],
+      ? isShallowEqual(previous[name], value)
+      : previous[name] === value,
   );
 }
 

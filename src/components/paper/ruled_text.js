@@ -1,6 +1,7 @@
-import {PixelRatio, Platform, StyleSheet, Text} from 'react-native';
+import {PixelRatio, Platform, StyleSheet, Text, View} from 'react-native';
 
 import {getTextLayout, TEXT_FONT} from '../../ink/page_layout';
+import {splitTextBlocks} from './text_blocks';
 
 /** Props that make a Text and a TextInput break their lines alike. */
 export const RULED_TEXT_PROPS = {
@@ -8,17 +9,19 @@ export const RULED_TEXT_PROPS = {
   textBreakStrategy: 'simple',
 };
 
-/** Returns `{style, lineHeight}` for text whose baselines lie on the ruling. */
-export function getRuledTextStyle(pageLayout, {isInput, scale}) {
-  const {scaleX, scaleY, ...box} = getTextLayout(pageLayout, {
-    platform: Platform.OS,
-    pixelRatio: PixelRatio.get(),
-    isInput,
-    scale,
-  });
+/** Returns `{boxStyle, fontStyle, lineHeight}` for text whose baselines lie on the ruling. */
+export function getRuledTextStyles(pageLayout, {isInput, scale}) {
+  const {left, top, width, fontSize, lineHeight, scaleX, scaleY} =
+    getTextLayout(pageLayout, {
+      platform: Platform.OS,
+      pixelRatio: PixelRatio.get(),
+      isInput,
+      scale,
+    });
   return {
-    style: [styles.text, box, {transform: [{scaleX}, {scaleY}]}],
-    lineHeight: box.lineHeight,
+    boxStyle: [styles.box, {left, top, width, transform: [{scaleX}, {scaleY}]}],
+    fontStyle: [styles.font, {fontSize, lineHeight}],
+    lineHeight,
   };
 }
 
@@ -26,35 +29,43 @@ export function getRuledTextStyle(pageLayout, {isInput, scale}) {
 export function RuledText({
   pageLayout,
   scale = 1,
+  colour,
   style,
   onLineCount,
+  children,
   ...textProps
 }) {
-  const {style: ruledStyle, lineHeight} = getRuledTextStyle(pageLayout, {
+  const {boxStyle, fontStyle, lineHeight} = getRuledTextStyles(pageLayout, {
     isInput: false,
     scale,
   });
   const handleLayout = ({nativeEvent: {layout}}) =>
     onLineCount(Math.round(layout.height / lineHeight));
   return (
-    <Text
-      {...RULED_TEXT_PROPS}
-      {...textProps}
-      style={[ruledStyle, styles.readOnly, style]}
-      onLayout={onLineCount && handleLayout}
-    />
+    <View
+      style={[boxStyle, styles.readOnly, style]}
+      onLayout={onLineCount && handleLayout}>
+      {splitTextBlocks(children).map((block, index) => (
+        <Text
+          key={index}
+          {...RULED_TEXT_PROPS}
+          {...textProps}
+          style={[fontStyle, {color: colour}]}>
+          {block}
+        </Text>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  text: {
-    position: 'absolute',
+  box: {position: 'absolute', transformOrigin: 'left top'},
+  font: {
     padding: 0,
     paddingTop: 0,
     fontFamily: TEXT_FONT,
     includeFontPadding: false,
     textAlignVertical: 'top',
-    transformOrigin: 'left top',
   },
   readOnly: {pointerEvents: 'none'},
 });

@@ -36,10 +36,6 @@ export function StaticPage({
   const {pageColour} = paper;
   const svgWidth = Math.ceil(width);
   const svgHeight = Math.ceil(height);
-  const textStyle = {
-    marginTop: -top * scale,
-    color: resolveInkColour(paper.inkColour, pageColour),
-  };
   return (
     <View
       aria-hidden
@@ -60,7 +56,11 @@ export function StaticPage({
         {children}
       </Svg>
       {typedText !== '' && (
-        <RuledText pageLayout={pageLayout} scale={scale} style={textStyle}>
+        <RuledText
+          pageLayout={pageLayout}
+          scale={scale}
+          colour={resolveInkColour(paper.inkColour, pageColour)}
+          style={{marginTop: -top * scale}}>
           {typedText}
         </RuledText>
       )}

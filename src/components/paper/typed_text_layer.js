@@ -5,7 +5,7 @@ import {DIMMED_OPACITY, isDarkPaper, resolveInkColour} from '../../ink/colours';
 import {getLineCount} from '../../ink/page_layout';
 import {useTheme} from '../../theme/theme';
 import {DARK_COLOURS, LIGHT_COLOURS} from '../../theme/tokens';
-import {RuledText, getRuledTextStyle, RULED_TEXT_PROPS} from './ruled_text';
+import {RuledText, getRuledTextStyles, RULED_TEXT_PROPS} from './ruled_text';
 
 // Gives an empty last line a height.
 const ZERO_WIDTH_SPACE = '\u200B';
@@ -45,7 +45,9 @@ function PageTextInput({
     }
   }, [isFocused, caretLine, text, onCaretMove]);
 
-  const {style, lineHeight} = getRuledTextStyle(pageLayout, {isInput: true});
+  const {boxStyle, fontStyle, lineHeight} = getRuledTextStyles(pageLayout, {
+    isInput: true,
+  });
   const {accent} = isDarkPaper(paper.pageColour) ? DARK_COLOURS : LIGHT_COLOURS;
   const inputStyle = {
     height: (getLineCount(pageLayout) + SPARE_LINE_COUNT) * lineHeight,
@@ -78,7 +80,7 @@ function PageTextInput({
         selectionColor={`${accent}99`}
         keyboardAppearance={theme.name}
         underlineColorAndroid="transparent"
-        style={[style, styles.input, inputStyle]}
+        style={[boxStyle, fontStyle, styles.input, inputStyle]}
         onFocus={() => {
           setIsFocused(true);
           setCaretIndex(index => index ?? end);
@@ -121,16 +123,13 @@ export function TypedTextLayer({
     );
   }
   const {pageLayout, paper, onLineCount} = inputProps;
-  const style = {
-    color: resolveInkColour(paper.inkColour, paper.pageColour),
-    opacity: isDimmed ? DIMMED_OPACITY : 1,
-  };
   return (
     <RuledText
       testID="page-text"
       aria-disabled={isDimmed}
       pageLayout={pageLayout}
-      style={style}
+      colour={resolveInkColour(paper.inkColour, paper.pageColour)}
+      style={isDimmed && styles.dimmed}
       onLineCount={onLineCount}>
       {typedText}
     </RuledText>
@@ -145,5 +144,6 @@ const styles = StyleSheet.create({
     opacity: 0,
     pointerEvents: 'none',
   },
+  dimmed: {opacity: DIMMED_OPACITY},
   input: {overflow: 'hidden', outlineWidth: 0},
 });

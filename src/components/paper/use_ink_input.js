@@ -9,6 +9,7 @@ import {stopCamera} from './use_camera';
 import {getVisibleBounds} from './viewport';
 
 const FINGER_PRESSURE = 0.5;
+const STYLUS_EVENT_DELAY_MS = 100;
 const STYLUS_ERASER = {tool: 'eraser', width: DEFAULT_WIDTHS.eraser};
 
 /**
@@ -37,7 +38,7 @@ export function useInkInput({
     [input, isEnabled, page.ink, viewport.width],
   );
 
-  function begin(source, contactTool) {
+  function beginContact(source, contactTool) {
     const position = stopCamera(camera);
     const zoom = position.scale / viewport.fitScale;
     contactRef.current = {source, position};
@@ -75,7 +76,7 @@ export function useInkInput({
     return contactRef.current?.source === source;
   }
 
-  function finish(method) {
+  function finishContact(method) {
     contactRef.current = null;
     input[method]();
   }
@@ -84,9 +85,9 @@ export function useInkInput({
     if (phase === 'begin' && isEnabled) {
       if (isSource('finger')) {
         // The touch that came before the stylus was a palm.
-        finish('discard');
+        finishContact('discard');
       }
-      begin(
+      beginContact(
         'stylus',
         isEraser && tool.tool !== 'eraser' ? STYLUS_ERASER : tool,
       );
@@ -94,7 +95,7 @@ export function useInkInput({
     if (isSource('stylus')) {
       addSamples(samples, predictedSamples);
       if (phase === 'end' || phase === 'cancel') {
-        finish(phase);
+        finishContact(phase);
       }
     }
   }
@@ -111,13 +112,13 @@ export function useInkInput({
     minDistance: 0,
     onTouchesDown: event => {
       if (event.numberOfTouches > 1 && isSource('finger')) {
-        finish('cancel');
+        finishContact('cancel');
       } else if (
         event.numberOfTouches === 1 &&
         event.pointerType !== PointerType.STYLUS &&
         !isSource('stylus')
       ) {
-        begin('finger', tool);
+        beginContact('finger', tool);
         addTouch(event);
       }
     },
@@ -129,13 +130,17 @@ export function useInkInput({
     onTouchesUp: event => {
       if (isSource('finger')) {
         addTouch(event);
-        finish('end');
+        finishContact('end');
       }
     },
     onTouchesCancel: () => {
-      if (isSource('finger')) {
-        finish('discard');
-      }
+      const contact = contactRef.current;
+      // A stylus cancels a palm's touch just before its own first sample.
+      setTimeout(() => {
+        if (isSource('finger') && contactRef.current === contact) {
+          finishContact('cancel');
+        }
+      }, STYLUS_EVENT_DELAY_MS);
     },
   });
 

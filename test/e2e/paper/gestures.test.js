@@ -167,6 +167,19 @@ test('a swipe turns to the previous page and back', async ({page}) => {
   await expect(page.getByTestId('page-number')).toHaveText('2');
 });
 
+test('a double tap zooms and redraws the ink under Reduce Motion', async ({
+  page,
+}) => {
+  await page.emulateMedia({reducedMotion: 'reduce'});
+  await openBlankPage(page);
+  await page.touchscreen.tap(400, 400);
+  await page.touchscreen.tap(400, 400);
+  await expect(getSheet(page).getByTestId('page-ink')).toHaveCSS(
+    'width',
+    `${768 * 2.5}px`,
+  );
+});
+
 test('a swipe past the last page springs back', async ({page}) => {
   await openSecondPage(page);
   await swipeLeft(page);
@@ -218,6 +231,18 @@ test.describe('with "Draw with finger"', () => {
     const row = createLine({x: 100, y: 200}, {x: 300, y: 200});
     await dragFingers(page, await toWindowPoints(getSheet(page), row));
     await expectOnlyRow(page);
+  });
+
+  test('a stroke that the system interrupts is kept', async ({page}) => {
+    const session = await page.context().newCDPSession(page);
+    const sendTouch = (type, ...touchPoints) =>
+      session.send('Input.dispatchTouchEvent', {type, touchPoints});
+    await sendTouch('touchStart', {x: 200, y: 400});
+    await page.waitForTimeout(600);
+    await sendTouch('touchMove', {x: 300, y: 400});
+    await expect(getInkPaths(page)).toHaveCount(1);
+    await sendTouch('touchCancel');
+    await expect(page.getByRole('button', {name: 'Undo'})).toBeEnabled();
   });
 
   test('a tap leaves a dot', async ({page}) => {

@@ -112,3 +112,23 @@ test('a narrower window scales the text without rewrapping it', async ({
   await expect.poll(async () => (await getPageBox(page)).width).toBe(384);
   expect(await getTextHeight()).toBe(before);
 });
+
+test('a long paste in paragraphs has the same height in Ink mode', async ({
+  page,
+}) => {
+  await openBlankPage(page);
+  await getRadio(page, 'Type').click();
+  const input = page.getByLabel('Page text');
+  await input.fill(`${'fog on the river '.repeat(80)}\n\n`.repeat(9) + 'end');
+  const {lineCount, top} = await input.evaluate(element => {
+    element.style.height = '0';
+    return {lineCount: element.scrollHeight / 32, top: element.offsetTop};
+  });
+  await getRadio(page, 'Ink').click();
+  const lastBlock = await page.getByTestId('page-text').last().boundingBox();
+  const sheet = await getSheet(page).boundingBox();
+  expect(lastBlock.y + lastBlock.height - sheet.y - top).toBeCloseTo(
+    lineCount * 32,
+    -1,
+  );
+});
