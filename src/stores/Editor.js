@@ -2,6 +2,7 @@ import {reaction, when} from 'mobx';
 import {addDisposer, getEnv, getRoot, types} from 'mobx-state-tree';
 import {getPageSize} from '../ink/page_layout';
 import {getResponseEntryId} from '../utils/ids';
+import {SAVE_FAILURE_MESSAGE} from './models/editor/EntrySaving';
 import {InputState} from './models/editor/InputState';
 import {OpenEntry} from './models/editor/OpenEntry';
 import {Toolbox} from './models/editor/Toolbox';
@@ -59,9 +60,7 @@ export const Editor = types
         entry.withdrawUndoOffer();
         await entry.flush();
         if (entry.hasSaveFailed) {
-          notices.show(
-            'Your latest writing isn’t saved yet. Free up some storage and keep Dayleaf open.',
-          );
+          notices.show(SAVE_FAILURE_MESSAGE);
           when(
             () => entry.saveStatus === 'saved',
             () => {

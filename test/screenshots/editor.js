@@ -16,11 +16,15 @@ import {
 } from '../e2e/support';
 
 /** Captures the sample journal's first entry after `prepareScene`. */
-function captureEditor(name, prepareScene) {
-  captureScreen(name, {journal: 'sample'}, async (page, options) => {
-    await openFirstEntry(page);
-    await prepareScene?.(page, options);
-  });
+function captureEditor(name, prepareScene, sceneOptions) {
+  captureScreen(
+    name,
+    {journal: 'sample', ...sceneOptions},
+    async (page, options) => {
+      await openFirstEntry(page);
+      await prepareScene?.(page, options);
+    },
+  );
 }
 
 /** Runs a command that a tablet has in its header and a phone in its menu. */
@@ -54,6 +58,22 @@ captureEditor('editor_finger_hint', page =>
 );
 
 captureEditor('editor_tool_options', page => getButton(page, 'Pen').click());
+
+const CRAMPED_SCENES = {
+  ink: undefined,
+  tool_options: page => getButton(page, 'Pen').click(),
+  radial_menu: page => squeezePen(page, {x: 300, y: 300}),
+  finger_hint: page => dragFinger(page, {x: 300, y: 300}, {x: 300, y: 260}),
+};
+for (const [name, prepareScene] of Object.entries(CRAMPED_SCENES)) {
+  captureEditor(`editor_${name}_landscape`, prepareScene, {
+    sizes: ['phoneLandscape'],
+  });
+  captureEditor(`editor_${name}_large_text`, prepareScene, {
+    sizes: ['smallPhone'],
+    fontScale: 2,
+  });
+}
 
 captureEditor('editor_radial_menu', page => squeezePen(page, {x: 340, y: 560}));
 

@@ -1,5 +1,4 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileX from 'lucide-react-native/icons/file-x';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Redo from 'lucide-react-native/icons/redo-2';
@@ -11,22 +10,11 @@ import {useIsCompact} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 import {IconButton} from '../controls/icon_button';
 import {useGoBack} from '../header/use_go_back';
+import {AddPageButton} from './add_page_button';
 import {EntryMenu} from './entry_menu';
 import {EntryTitle} from './entry_title';
 import {PalmGuard, usePalmGuard} from './palm_guard';
 import {useEntryCommands} from './use_entry_commands';
-
-export const AddPageButton = observer(function AddPageButtonView({openEntry}) {
-  const guard = usePalmGuard();
-  return (
-    <IconButton
-      label="Add page"
-      icon={FilePlus}
-      disabled={openEntry.isDraft}
-      onPress={guard(() => openEntry.addPage())}
-    />
-  );
-});
 
 export const EditorHeader = observer(function EditorHeaderView({
   openEntry,

@@ -1,11 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {observer} from 'mobx-react';
 import {StyleSheet} from 'react-native';
+import {SAVE_FAILURE_MESSAGE} from '../../stores/models/editor/EntrySaving';
 import {SHADOWS} from '../../theme/tokens';
 import {Banner} from '../controls/banner';
-
-const SAVE_FAILURE_MESSAGE =
-  'Your latest writing isn’t saved yet. Free up some storage and keep Dayleaf open.';
 
 const PAGE_ERROR_MESSAGES = {
   corrupt:

@@ -1,7 +1,7 @@
 import Pointer from 'lucide-react-native/icons/pointer';
 import X from 'lucide-react-native/icons/x';
 import {observer} from 'mobx-react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useStores} from '../../../stores/stores_context';
 import {RADII, SPACING} from '../../../theme/tokens';
 import {Button} from '../../controls/button';
@@ -10,9 +10,13 @@ import {IconButton} from '../../controls/icon_button';
 import {Text} from '../../controls/text';
 import {FloatingSurface} from './floating_surface';
 
+// Above this font scale, the message and the button do not fit side by side.
+const MAX_ROW_FONT_SCALE = 1.2;
+
 /** Offers "Draw with finger" after a finger drag, until a stylus has been seen. */
 export const FingerHint = observer(function FingerHintView({openEntry}) {
   const {input, toolbox} = useStores().editor;
+  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
   if (
     !input.isFingerHintVisible ||
     openEntry.mode !== 'ink' ||
@@ -23,15 +27,17 @@ export const FingerHint = observer(function FingerHintView({openEntry}) {
   return (
     <FloatingSurface role="status" aria-live="polite" style={styles.hint}>
       <Icon icon={Pointer} />
-      <Text variant="caption" style={styles.message}>
-        No stylus? Fingers scroll the page.
-      </Text>
-      <Button
-        variant="plain"
-        label="Draw with finger"
-        onPress={() => input.setFingerDrawing(true)}
-        style={styles.button}
-      />
+      <View style={[styles.content, isStacked && styles.stackedContent]}>
+        <Text variant="caption" style={styles.message}>
+          No stylus? Fingers scroll the page.
+        </Text>
+        <Button
+          variant="plain"
+          label="Draw with finger"
+          onPress={() => input.setFingerDrawing(true)}
+          style={styles.button}
+        />
+      </View>
       <IconButton
         label="Dismiss"
         icon={X}
@@ -48,10 +54,15 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     borderRadius: RADII.card,
   },
-  message: {
+  content: {
     flex: 1,
-    paddingVertical: SPACING.md,
-    paddingHorizontal: SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingLeft: SPACING.sm,
   },
-  button: {maxWidth: '45%', paddingHorizontal: 0},
+  stackedContent: {flexDirection: 'column', alignItems: 'flex-start'},
+  message: {flexShrink: 1, paddingVertical: SPACING.md},
+  button: {paddingHorizontal: 0},
 });

@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStylesHook} from '../../../theme/theme';
 import {SPACING} from '../../../theme/tokens';
 import {IconButton} from '../../controls/icon_button';
-import {AddPageButton} from '../editor_header';
+import {AddPageButton} from '../add_page_button';
 import {ModeSwitch} from './mode_switch';
 
 /** Type mode's toolbar. Its padding is the space that the keyboard covers. */

@@ -8,7 +8,7 @@ import {SPACING, TOUCH_TARGET} from '../../../theme/tokens';
 import {IconButton} from '../../controls/icon_button';
 import {Swatch} from '../../controls/swatch';
 import {TOOL_PRESETS} from '../../settings/tool_settings';
-import {AddPageButton} from '../editor_header';
+import {AddPageButton} from '../add_page_button';
 import {usePalmGuard} from '../palm_guard';
 import {useToolCommands} from '../use_tool_commands';
 import {FloatingSurface} from './floating_surface';

@@ -3,7 +3,6 @@ import {useCallback, useState} from 'react';
 import {listPageVersions} from '../../../database/repositories/page_version_repository';
 import {useJournalQuery} from '../../../stores/use_journal_query';
 import {RETENTION_DAYS} from '../../../utils/retention';
-import {Banner} from '../../controls/banner';
 import {Button} from '../../controls/button';
 import {MessageState} from '../../controls/message_state';
 import {Section} from '../../controls/section';
@@ -49,36 +48,25 @@ function VersionList({entryId, onSelect}) {
 export function EarlierVersionsSheet({payload: {openEntry}}) {
   const closeSheet = useCloseSheet();
   const [version, setVersion] = useState(null);
-  const [restoreStatus, setRestoreStatus] = useState(null);
+  const [isRestoring, setIsRestoring] = useState(false);
 
   async function restoreVersion() {
-    setRestoreStatus('restoring');
+    setIsRestoring(true);
     if (await openEntry.restoreVersion(version)) {
       closeSheet();
     } else {
-      setRestoreStatus('failed');
+      setIsRestoring(false);
     }
-  }
-
-  function showList() {
-    setVersion(null);
-    setRestoreStatus(null);
   }
 
   const footer = version && (
     <>
-      {restoreStatus === 'failed' && (
-        <Banner
-          isError
-          message="This version couldn’t be restored. Storage may be full."
-        />
-      )}
+      <Button label="Restore" isBusy={isRestoring} onPress={restoreVersion} />
       <Button
-        label="Restore"
-        isBusy={restoreStatus === 'restoring'}
-        onPress={restoreVersion}
+        label="All versions"
+        variant="secondary"
+        onPress={() => setVersion(null)}
       />
-      <Button label="All versions" variant="secondary" onPress={showList} />
     </>
   );
   return (

@@ -11,7 +11,6 @@ import {
 } from '../../../utils/dates';
 import {useServices} from '../../../utils/services_context';
 import {MAX_TITLE_LENGTH} from '../../../utils/validation';
-import {Banner} from '../../controls/banner';
 import {Button} from '../../controls/button';
 import {Row} from '../../controls/row';
 import {Section} from '../../controls/section';
@@ -32,7 +31,6 @@ export const EntryDetailsSheet = observer(function EntryDetailsSheetView({
   const [title, setTitle] = useState(initialEntry.title ?? '');
   const [date, setDate] = useState(initialEntry.date);
   const [isPickingDate, setIsPickingDate] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
   const isDateFixed = openEntry.prompt !== null;
 
   async function saveChanges() {
@@ -49,8 +47,6 @@ export const EntryDetailsSheet = observer(function EntryDetailsSheetView({
   async function handleDone() {
     if (await saveChanges()) {
       closeSheet(true);
-    } else {
-      setHasFailed(true);
     }
   }
 
@@ -65,12 +61,6 @@ export const EntryDetailsSheet = observer(function EntryDetailsSheetView({
       gestureEnabled={!isPickingDate}
       onClose={isSaved => isSaved === true || saveChanges()}
       footer={<Button label="Done" onPress={handleDone} />}>
-      {hasFailed && (
-        <Banner
-          isError
-          message="Your changes couldn’t be saved. Free up some storage and try again."
-        />
-      )}
       <TextField
         label="Title"
         placeholder="Give this entry a title"

@@ -6,6 +6,9 @@ import {hasPageContent} from '../../../database/operations/page_version_operatio
 const SAVE_INTERVAL_MS = 600;
 const RETRY_INTERVAL_MS = 3000;
 
+export const SAVE_FAILURE_MESSAGE =
+  'Your latest writing isn’t saved yet. Free up some storage and keep Dayleaf open.';
+
 /** Writes an open entry's changed pages, on a timer, until each is stored. */
 export const EntrySaving = types
   .model('EntrySaving', {

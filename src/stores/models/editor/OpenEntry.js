@@ -139,7 +139,7 @@ export const OpenEntry = types
           await preloadNeighbours();
           return true;
         } catch {
-          notices.show(`${failureMessage} Storage may be full.`);
+          notices.showFailure(`${failureMessage} Storage may be full.`);
           return false;
         }
       },

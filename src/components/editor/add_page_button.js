@@ -1,0 +1,16 @@
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import {observer} from 'mobx-react';
+import {IconButton} from '../controls/icon_button';
+import {usePalmGuard} from './palm_guard';
+
+export const AddPageButton = observer(function AddPageButtonView({openEntry}) {
+  const guard = usePalmGuard();
+  return (
+    <IconButton
+      label="Add page"
+      icon={FilePlus}
+      disabled={openEntry.isDraft}
+      onPress={guard(() => openEntry.addPage())}
+    />
+  );
+});
