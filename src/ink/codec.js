@@ -20,6 +20,11 @@ const SIGNATURE = [0x44, 0x4c, 0x53]; // "DLS"
 const VERSION = 1;
 const CHECKSUM_LENGTH = 4;
 const COORDINATE_LIMIT = MAXIMUM_COORDINATE * UNITS_PER_POINT;
+const SQUARED_DISTANCE_LIMIT = 2 * COORDINATE_LIMIT * COORDINATE_LIMIT;
+/** The value of each one-byte zigzag varint. */
+const SIGNED_VALUES = Array.from({length: 128}, (_, byte) =>
+  new ByteReader([byte]).readSigned(),
+);
 
 /** Stroke → `{bytes, checksum}`, filled on the first encode or on decode. */
 const records = new WeakMap();
@@ -64,24 +69,40 @@ function decodeRecordBody(body) {
   let y = 0;
   let pressure = 0;
   let time = 0;
+  let {offset} = reader;
   do {
-    x += reader.readSigned();
-    y += reader.readSigned();
-    const timeField = reader.readUnsigned();
-    const hasPressure = timeField % 2;
-    time += (timeField - hasPressure) / 2;
-    if (hasPressure === 1) {
-      pressure += reader.readSigned();
+    const xByte = body[offset];
+    const yByte = body[offset + 1];
+    const timeByte = body[offset + 2];
+    const pressureByte = timeByte & 1 ? body[offset + 3] : 0;
+    // Most samples have one byte a field. Reading those inline avoids the calls.
+    if (
+      offset + 4 <= length &&
+      (xByte | yByte | timeByte | pressureByte) < 128
+    ) {
+      x += SIGNED_VALUES[xByte];
+      y += SIGNED_VALUES[yByte];
+      time += timeByte >> 1;
+      pressure += SIGNED_VALUES[pressureByte];
+      offset += 3 + (timeByte & 1);
+    } else {
+      reader.offset = offset;
+      x += reader.readSigned();
+      y += reader.readSigned();
+      const timeField = reader.readUnsigned();
+      time += Math.floor(timeField / 2);
+      pressure += timeField % 2 === 1 ? reader.readSigned() : 0;
+      offset = reader.offset;
     }
     if (
-      x * x + y * y > 2 * COORDINATE_LIMIT * COORDINATE_LIMIT ||
+      x * x + y * y > SQUARED_DISTANCE_LIMIT ||
       pressure < 0 ||
       pressure > PRESSURE_LEVELS
     ) {
       throw new CodedError('corrupt', 'sample is out of range');
     }
     samples.push(x, y, pressure, time);
-  } while (reader.offset < length);
+  } while (offset < length);
   return {tool, colour, width, samples};
 }
 
