@@ -51,7 +51,7 @@ export const EntryTitle = observer(function EntryTitleView({
       <View style={styles.details}>
         {title && <Detail style={styles.date}>{date}</Detail>}
         {!isDraft && (
-          <Detail>
+          <Detail style={styles.status}>
             {title && `${NO_BREAK_SPACE}· `}
             {pageCount > 1 && `${pageIndex + 1}/${pageCount} · `}
             <SaveStatus openEntry={openEntry} />
@@ -66,4 +66,5 @@ const styles = StyleSheet.create({
   title: {flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center'},
   details: {flexDirection: 'row'},
   date: {flexShrink: 1},
+  status: {flexShrink: 0},
 });

@@ -1,7 +1,7 @@
 import Pointer from 'lucide-react-native/icons/pointer';
 import X from 'lucide-react-native/icons/x';
 import {observer} from 'mobx-react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useStores} from '../../../stores/stores_context';
 import {RADII, SPACING} from '../../../theme/tokens';
 import {Button} from '../../controls/button';
@@ -10,13 +10,9 @@ import {IconButton} from '../../controls/icon_button';
 import {Text} from '../../controls/text';
 import {FloatingSurface} from './floating_surface';
 
-// Above this font scale, the message and the button do not fit side by side.
-const MAX_ROW_FONT_SCALE = 1.2;
-
 /** Offers "Draw with finger" after a finger drag, until a stylus has been seen. */
 export const FingerHint = observer(function FingerHintView({openEntry}) {
   const {input, toolbox} = useStores().editor;
-  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
   if (
     !input.isFingerHintVisible ||
     openEntry.mode !== 'ink' ||
@@ -27,7 +23,7 @@ export const FingerHint = observer(function FingerHintView({openEntry}) {
   return (
     <FloatingSurface role="status" aria-live="polite" style={styles.hint}>
       <Icon icon={Pointer} />
-      <View style={[styles.content, isStacked && styles.stackedContent]}>
+      <View style={styles.content}>
         <Text variant="caption" style={styles.message}>
           No stylus? Fingers scroll the page.
         </Text>
@@ -58,11 +54,11 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    flexWrap: 'wrap',
     columnGap: SPACING.sm,
     paddingLeft: SPACING.sm,
   },
-  stackedContent: {flexDirection: 'column', alignItems: 'flex-start'},
-  message: {flexShrink: 1, paddingVertical: SPACING.md},
-  button: {paddingHorizontal: 0},
+  // With large text, the button wraps below the message.
+  message: {flexGrow: 1, flexBasis: 110, paddingVertical: SPACING.md},
+  button: {maxWidth: '100%', paddingHorizontal: 0},
 });
