@@ -42,9 +42,11 @@ test('deleting a page renumbers the next, and Undo restores it', async ({
   await writeTwoPages(page);
   await chooseMenuItem(page, 'Previous page');
   await chooseMenuItem(page, 'Delete page');
+  await page.getByText('Page 1 deleted').waitFor();
   await expectLineAt(page, 250);
   await expectPageNumber(page, 1);
   await page.getByRole('status').getByRole('button', {name: 'Undo'}).click();
+  await page.getByText('1/2').waitFor();
   await expectLineAt(page, 150);
 });
 
