@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-import {PNG} from 'pngjs';
 import {
   expect,
   expectAccessible,
@@ -83,17 +82,22 @@ test('a picked file is read by offset and length', async ({page}) => {
   expect(text).toBe('ban');
 });
 
-test('a rendered line is a PNG at the requested scale', async ({page}) => {
+test('a rendered line is a JPEG at the requested scale', async ({page}) => {
   await openApp(page);
-  const line = await page.evaluate(() =>
-    window.dayleaf.services.textRenderer.renderLine({
+  const {width, pixelWidth} = await page.evaluate(async () => {
+    const line = await window.dayleaf.services.textRenderer.renderLine({
       text: 'نهر river',
       fontSize: 17,
       colour: '#22304A',
+      backgroundColour: '#FFFFFF',
       scale: 3,
-    }),
-  );
-  const image = PNG.sync.read(Buffer.from(line.png));
-  expect(image.width).toBeCloseTo(3 * line.width);
-  expect(image.data.includes(255)).toBe(true);
+    });
+    const decoder = new window.ImageDecoder({
+      data: line.jpeg,
+      type: 'image/jpeg',
+    });
+    const {image} = await decoder.decode();
+    return {width: line.width, pixelWidth: image.displayWidth};
+  });
+  expect(pixelWidth).toBeCloseTo(3 * width);
 });
