@@ -131,6 +131,7 @@ const styles = StyleSheet.create({
   label: {fontFamily: 'Inter-Medium', fontSize: 13},
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6},
   chip: {
+    minWidth: 44,
     minHeight: 44,
     paddingHorizontal: 12,
     borderRadius: 12,
