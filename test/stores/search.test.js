@@ -1,6 +1,7 @@
 import {writeSampleJournal} from '../../dev/sample_journal/write_journal';
 import {getPageSize} from '../../src/ink/page_layout';
 import {UNFILED} from '../../src/utils/collections';
+import {addCalendarDays} from '../../src/utils/dates';
 import {createInk, launchJournal} from '../support/journal_fixture';
 
 let journal;
@@ -178,4 +179,22 @@ test.each([
   expect(textMatches.map(({page}) => page.id)).toEqual(
     expectedRows.map(row => row.id),
   );
+});
+
+test('finds every page of a word that is common only in old entries', async () => {
+  const expectedPageIds = [];
+  for (let index = 0; index < 1200; index += 1) {
+    const isOld = index < 350;
+    const {pageIds} = await addTypedEntry(isOld ? 'lighthouse' : 'river', {
+      date: addCalendarDays('2020-01-01', index),
+    });
+    expectedPageIds.unshift(...(isOld ? pageIds : []));
+  }
+
+  await findPageIds('lighthouse');
+  while (search.hasMore) {
+    await search.loadMore();
+  }
+
+  expect(search.results.map(({page}) => page.id)).toEqual(expectedPageIds);
 });

@@ -9,6 +9,7 @@ import {
 
 const TEXT_MATCHES = "foldedText LIKE ? ESCAPE '\\'";
 const DATE_ORDER = formatDescendingOrder(DATE_SORT_COLUMNS);
+const LISTED_ENTRY_IDS = 'SELECT value AS entryId FROM json_each(?)';
 const MANY_MATCHES = 300;
 const PROBED_ENTRY_COUNT = 800;
 
@@ -16,20 +17,21 @@ function createLikePattern(foldedQuery) {
   return `%${foldedQuery.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-/** Returns the ids of all matching entries as JSON, or null if there are many. */
-async function findFewEntryIds(session, pattern) {
-  const {matchCount, entryIds} = await session.getRow(
-    `SELECT count(*) AS matchCount, json_group_array(DISTINCT entryId) AS entryIds
-     FROM (SELECT entryId FROM searchTexts WHERE ${TEXT_MATCHES} LIMIT ?)`,
+/** Scans the texts in storage order, up to MANY_MATCHES. `entryIds` is JSON. */
+function scanFirstMatches(session, pattern) {
+  return session.getRow(
+    `SELECT count(*) AS matchCount, max(rowid) AS lastRowId,
+       json_group_array(DISTINCT entryId) AS entryIds
+     FROM (SELECT rowid, entryId FROM searchTexts WHERE ${TEXT_MATCHES}
+           ORDER BY rowid LIMIT ?)`,
     [pattern, MANY_MATCHES],
   );
-  return matchCount < MANY_MATCHES ? entryIds : null;
 }
 
 /**
- * A rare pattern takes one scan of the texts. A common one ends that scan early
- * and fills its batch from the newest entries, which spares sorting most of the
- * journal. Only one that is common in older entries alone needs a second scan.
+ * A rare pattern takes one scan of the texts. A common one pauses that scan and
+ * fills its batch from the newest entries, which spares sorting most of the
+ * journal. If it is common in older entries alone, the scan resumes.
  */
 async function listMatchingEntries(session, pattern, options) {
   const {collectionId, kind, lastEntry, limit} = options;
@@ -50,9 +52,12 @@ async function listMatchingEntries(session, pattern, options) {
       [...parameters, ...filter.parameters, limit],
     );
 
-  const entryIds = await findFewEntryIds(session, pattern);
-  if (entryIds !== null) {
-    return sortMatches('SELECT value AS entryId FROM json_each(?)', [entryIds]);
+  const {matchCount, lastRowId, entryIds} = await scanFirstMatches(
+    session,
+    pattern,
+  );
+  if (matchCount < MANY_MATCHES) {
+    return sortMatches(LISTED_ENTRY_IDS, [entryIds]);
   }
   const newestEntries = await sortMatches(
     `SELECT id AS entryId
@@ -66,10 +71,11 @@ async function listMatchingEntries(session, pattern, options) {
   if (newestEntries.length === limit) {
     return newestEntries;
   }
-  // NOT INDEXED keeps DISTINCT from reading the texts out of storage order.
+  // NOT INDEXED keeps UNION from reading the texts out of storage order.
   return sortMatches(
-    `SELECT DISTINCT entryId FROM searchTexts NOT INDEXED WHERE ${TEXT_MATCHES}`,
-    [pattern],
+    `${LISTED_ENTRY_IDS} UNION
+     SELECT entryId FROM searchTexts NOT INDEXED WHERE rowid > ? AND ${TEXT_MATCHES}`,
+    [entryIds, lastRowId, pattern],
   );
 }
 
