@@ -1,4 +1,4 @@
-import {reaction} from 'mobx';
+import {reaction, when} from 'mobx';
 import {addDisposer, flow, getEnv, getRoot, types} from 'mobx-state-tree';
 
 const STORAGE_KEY = 'appLock';
@@ -100,14 +100,20 @@ export const Lock = types
         }
       }),
 
-      /** Runs `task`, which shows a system screen, without the lock engaging. */
+      /**
+       * Runs `task`, which shows a system screen, without the lock engaging. If a
+       * long absence engages it anyway, the result waits until it is unlocked.
+       */
       runWithoutLocking: flow(function* (task) {
         exemptionCount += 1;
+        let result;
         try {
-          return yield task();
+          result = yield task();
         } finally {
           exemptionCount -= 1;
         }
+        yield when(() => !self.isLocked);
+        return result;
       }),
     };
   });

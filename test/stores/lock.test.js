@@ -103,3 +103,16 @@ test('the lock cannot be turned off without authentication', async () => {
 
   expect(lock.isEnabled).toBe(true);
 });
+
+test('the result of a system screen waits for a lock that engaged meanwhile', async () => {
+  const {lock, registry} = await launchWithLock('cancelled');
+  const lockStatePromise = lock
+    .runWithoutLocking(async () => {})
+    .then(() => lock.isLocked);
+  await new Promise(resolve => setTimeout(resolve));
+
+  registry.setState('authentication', 'success');
+  await lock.unlock();
+
+  expect(await lockStatePromise).toBe(false);
+});

@@ -76,6 +76,7 @@ export function Sheet({
 }) {
   const styles = useStyles();
   const closeSheet = useCloseSheet();
+  const {lock} = useStores();
   const isOpening = useIsOpening();
   const requestClose = useCloseRequest({hasUnsavedChanges, closeSheet});
   return (
@@ -84,6 +85,8 @@ export function Sheet({
       closeOnTouchBackdrop={closeOnTouchBackdrop && !isOpening}
       headerAlwaysVisible
       onRequestClose={requestClose}
+      // A sheet is a separate window, above the lock screen.
+      onOpen={() => lock.isLocked && closeSheet()}
       defaultOverlayOpacity={0.4}
       backdropProps={{'aria-hidden': true, tabIndex: -1}}
       containerStyle={styles.sheet}
