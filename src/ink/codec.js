@@ -9,6 +9,7 @@ import {
   writeStrokeStyle,
   writeUnsigned,
 } from './binary';
+import {memoiseByRun} from './memoise';
 import {
   MAXIMUM_COORDINATE,
   PRESSURE_LEVELS,
@@ -115,32 +116,43 @@ function getRecord(stroke) {
   return record;
 }
 
-/** Hashes the records' cached checksums, so a save does not reread their bytes. */
-function computeChecksumBytes(header, strokeRecords) {
-  const checksums = new DataView(
-    new ArrayBuffer(strokeRecords.length * CHECKSUM_LENGTH),
+function encodeChecksums(checksums) {
+  const view = new DataView(
+    new ArrayBuffer(checksums.length * CHECKSUM_LENGTH),
   );
-  strokeRecords.forEach(({checksum}, index) =>
-    checksums.setInt32(index * CHECKSUM_LENGTH, checksum, true),
+  checksums.forEach((checksum, index) =>
+    view.setInt32(index * CHECKSUM_LENGTH, checksum, true),
   );
-  const result = new DataView(new ArrayBuffer(CHECKSUM_LENGTH));
-  result.setInt32(
-    0,
-    CRC32.buf(new Uint8Array(checksums.buffer), CRC32.buf(header)),
-    true,
-  );
-  return new Uint8Array(result.buffer);
+  return new Uint8Array(view.buffer);
 }
+
+function encodeRecordChecksums(strokeRecords) {
+  return encodeChecksums(strokeRecords.map(({checksum}) => checksum));
+}
+
+/** Hashes the records' cached checksums, so a save does not reread their bytes. */
+function computeChecksumBytes(header, recordChecksums) {
+  return encodeChecksums([CRC32.buf(recordChecksums, CRC32.buf(header))]);
+}
+
+const encodeRuns = memoiseByRun(strokes => {
+  const strokeRecords = strokes.map(getRecord);
+  return {
+    bytes: concatenateBytes(strokeRecords.map(({bytes}) => bytes)),
+    checksums: encodeRecordChecksums(strokeRecords),
+  };
+});
 
 /** Returns the strokesBlob of `strokes`. Each stroke is encoded only once. */
 export function encodeStrokes(strokes) {
   const header = [...SIGNATURE, VERSION];
   writeUnsigned(header, strokes.length);
-  const strokeRecords = strokes.map(getRecord);
+  const runs = encodeRuns(strokes);
+  const recordChecksums = concatenateBytes(runs.map(run => run.checksums));
   return concatenateBytes([
     header,
-    ...strokeRecords.map(({bytes}) => bytes),
-    computeChecksumBytes(header, strokeRecords),
+    ...runs.map(run => run.bytes),
+    computeChecksumBytes(header, recordChecksums),
   ]);
 }
 
@@ -165,7 +177,10 @@ export function decodeStrokes(blob) {
     strokeRecords.push(createRecord(blob.subarray(start, reader.offset)));
   }
   const stored = reader.readBytes(CHECKSUM_LENGTH);
-  const expected = computeChecksumBytes(header, strokeRecords);
+  const expected = computeChecksumBytes(
+    header,
+    encodeRecordChecksums(strokeRecords),
+  );
   if (reader.hasMore || expected.some((byte, i) => byte !== stored[i])) {
     throw new CodedError('corrupt', 'strokesBlob checksum mismatch');
   }

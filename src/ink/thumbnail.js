@@ -10,8 +10,8 @@ import {
 } from './binary';
 import {getCentreline, getStrokeBounds} from './centreline';
 import {getSquaredDistanceToSegment} from './hit_test';
-import {memoiseByObject} from './memoise';
-import {sortForDrawing} from './shapes';
+import {memoiseByObject, memoiseByRun} from './memoise';
+import {isUnderInk} from './shapes';
 import {UNITS_PER_POINT} from './stroke';
 
 const SIGNATURE = [0x44, 0x4c, 0x54]; // "DLT"
@@ -81,6 +81,33 @@ function hasSameStyle(first, second) {
   );
 }
 
+/** Returns the marker that `stroke` needs after `previousStroke`, if any. */
+function encodeStyleChange(stroke, previousStroke) {
+  if (hasSameStyle(stroke, previousStroke)) {
+    return [];
+  }
+  const bytes = [STYLE_MARKER];
+  writeStrokeStyle(bytes, stroke);
+  return bytes;
+}
+
+/** `bytes` leaves out the first style, which the preceding section may have set. */
+function encodeSection(strokes) {
+  const parts = strokes.flatMap((stroke, index) => [
+    encodeStyleChange(stroke, strokes[Math.max(0, index - 1)]),
+    encodePolyline(stroke),
+  ]);
+  return {strokes, bytes: concatenateBytes(parts)};
+}
+
+const encodeRuns = memoiseByRun((run, height) => {
+  const strokes = run.filter(stroke => getStrokeBounds(stroke).top < height);
+  return {
+    underInk: encodeSection(strokes.filter(isUnderInk)),
+    ink: encodeSection(strokes.filter(stroke => !isUnderInk(stroke))),
+  };
+});
+
 /**
  * Returns a page's thumbnail: simplified centrelines and the start of its text.
  * It holds no paper colours, and `lineSpacing` may be null.
@@ -100,18 +127,19 @@ export function createThumbnail({
   [width, height, lineSpacing ?? 0, text.length].forEach(value =>
     writeUnsigned(header, Math.round(value)),
   );
-  const parts = [header, text];
-  sortForDrawing(strokes)
-    .filter(stroke => getStrokeBounds(stroke).top < height)
-    .forEach((stroke, index, visibleStrokes) => {
-      if (!hasSameStyle(stroke, visibleStrokes[index - 1])) {
-        const style = [STYLE_MARKER];
-        writeStrokeStyle(style, stroke);
-        parts.push(style);
-      }
-      parts.push(encodePolyline(stroke));
-    });
-  return concatenateBytes(parts);
+  const runs = encodeRuns(strokes, height);
+  const sections = [
+    ...runs.map(run => run.underInk),
+    ...runs.map(run => run.ink),
+  ].filter(section => section.strokes.length > 0);
+  const parts = sections.flatMap((section, index) => [
+    encodeStyleChange(
+      section.strokes[0],
+      sections[index - 1]?.strokes.slice(-1)[0],
+    ),
+    section.bytes,
+  ]);
+  return concatenateBytes([header, text, ...parts]);
 }
 
 function readPolylinePath(reader, vertexCount) {

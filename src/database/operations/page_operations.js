@@ -80,7 +80,9 @@ export async function savePage(session, {entry, page, index}) {
     await keepPageVersion(session, await getPage(session, page.id), 'conflict');
   }
   const {height, lineSpacing, mode, thumbnail, typedText, strokesBlob} = page;
-  const hasSameInk = await hasStrokesBlob(session, page.id, strokesBlob);
+  const keepsRecognisedText =
+    storedPage.recognisedText !== null &&
+    (await hasStrokesBlob(session, page.id, strokesBlob));
   return writeRevision(session, {
     ...storedPage,
     height,
@@ -89,7 +91,7 @@ export async function savePage(session, {entry, page, index}) {
     thumbnail,
     typedText,
     strokesBlob,
-    recognisedText: hasSameInk ? storedPage.recognisedText : null,
+    recognisedText: keepsRecognisedText ? storedPage.recognisedText : null,
   });
 }
 
