@@ -89,6 +89,8 @@ module.exports = ({command}) => {
       extensions: EXTENSIONS,
     },
     optimizeDeps: {
+      // The scan misses this import, and finding it late reloads the first page.
+      include: ['react/jsx-runtime'],
       exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
       rolldownOptions: {
         moduleTypes: {'.js': 'jsx'},
