@@ -1,5 +1,5 @@
 import {encodeStrokes} from '../../src/ink/codec';
-import {MAXIMUM_PAGE_WIDTH} from '../../src/ink/page_layout';
+import {MAX_PAGE_WIDTH} from '../../src/ink/page_layout';
 import {createThumbnail} from '../../src/ink/thumbnail';
 import {highlightWords, writeText} from '../handwriting/handwriting';
 
@@ -17,7 +17,7 @@ function findPhrase(words, phrase) {
 /** Returns the stored content of a sample page, with its handwriting already recognised. */
 export function createPageContent(sample, {width, height, sampleRate}) {
   const {ink = '', typed: typedText = '', highlight, tool, colour} = sample;
-  const hand = width < MAXIMUM_PAGE_WIDTH ? PHONE_HAND : TABLET_HAND;
+  const hand = width < MAX_PAGE_WIDTH ? PHONE_HAND : TABLET_HAND;
   const layout = {width, height, lineSpacing: ink ? hand.lineSpacing : null};
   const {strokes, words} = writeText({
     text: ink,

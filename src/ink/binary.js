@@ -1,5 +1,5 @@
 import {CodedError} from '../utils/coded_error';
-import {MAXIMUM_WIDTH, WIDTH_UNITS_PER_POINT} from './stroke';
+import {MAX_WIDTH, WIDTH_UNITS_PER_POINT} from './stroke';
 import {PAPER_COLOUR} from './tools';
 
 // The index is the stored code: append to this list, never reorder it.
@@ -91,7 +91,7 @@ export class ByteReader {
       colour = `#${value.toString(16).padStart(6, '0').toUpperCase()}`;
     }
     const width = this.readUnsigned() / WIDTH_UNITS_PER_POINT;
-    if (tool === undefined || width === 0 || width > MAXIMUM_WIDTH) {
+    if (tool === undefined || width === 0 || width > MAX_WIDTH) {
       throw new CodedError('corrupt', `bad style at offset ${this.offset}`);
     }
     return {tool, colour, width};

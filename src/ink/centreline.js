@@ -1,8 +1,8 @@
 import {memoiseByObject} from './memoise';
 import {PRESSURE_LEVELS, SAMPLE_STRIDE, UNITS_PER_POINT} from './stroke';
 
-const MINIMUM_SPACING = 0.6 * UNITS_PER_POINT;
-const MAXIMUM_SPACING = 3 * UNITS_PER_POINT;
+const MIN_SPACING = 0.6 * UNITS_PER_POINT;
+const MAX_SPACING = 3 * UNITS_PER_POINT;
 const SPACING_PER_WIDTH = 0.5;
 // In fast movement, samples closer than this share of the last gap are noise.
 const SPACING_PER_GAP = 0.35;
@@ -33,8 +33,8 @@ export class CentrelineBuilder {
     this.width = width * UNITS_PER_POINT;
     this.getWidthFactor = WIDTH_FACTORS[tool];
     this.spacing = Math.min(
-      MAXIMUM_SPACING,
-      Math.max(MINIMUM_SPACING, this.width * SPACING_PER_WIDTH),
+      MAX_SPACING,
+      Math.max(MIN_SPACING, this.width * SPACING_PER_WIDTH),
     );
     this.nodes = [];
     this.sampleOffset = 0;

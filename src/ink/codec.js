@@ -11,7 +11,7 @@ import {
 } from './binary';
 import {memoiseByRun} from './memoise';
 import {
-  MAXIMUM_COORDINATE,
+  MAX_COORDINATE,
   PRESSURE_LEVELS,
   SAMPLE_STRIDE,
   UNITS_PER_POINT,
@@ -20,7 +20,7 @@ import {
 const SIGNATURE = [0x44, 0x4c, 0x53]; // "DLS"
 const VERSION = 1;
 const CHECKSUM_LENGTH = 4;
-const COORDINATE_LIMIT = MAXIMUM_COORDINATE * UNITS_PER_POINT;
+const COORDINATE_LIMIT = MAX_COORDINATE * UNITS_PER_POINT;
 const SQUARED_DISTANCE_LIMIT = 2 * COORDINATE_LIMIT * COORDINATE_LIMIT;
 /** The value of each one-byte zigzag varint. */
 const SIGNED_VALUES = Array.from({length: 128}, (_, byte) =>

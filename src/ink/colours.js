@@ -9,7 +9,7 @@ extend([a11yPlugin, mixPlugin]);
 const LEGIBLE_CONTRAST = 4.5;
 // On light paper a pale ink may be deliberate; only a vanishing one changes.
 const VISIBLE_CONTRAST = 1.2;
-const MAXIMUM_DARK_RULING_CONTRAST = 1.6;
+const MAX_DARK_RULING_CONTRAST = 1.6;
 const LIGHTNESS_STEP = 0.04;
 
 /** The opacity of the layer, ink or text, that the current mode does not edit. */
@@ -78,7 +78,7 @@ export function getHighlighterOpacity(pageColour) {
 export const resolveRulingColour = memoiseByColours(
   (rulingColour, pageColour) =>
     isDarkPaper(pageColour) &&
-    colord(rulingColour).contrast(pageColour) > MAXIMUM_DARK_RULING_CONTRAST
+    colord(rulingColour).contrast(pageColour) > MAX_DARK_RULING_CONTRAST
       ? colord(pageColour).mix(rulingColour, 0.18).toHex().toUpperCase()
       : rulingColour,
 );

@@ -7,10 +7,10 @@ const MODULUS = 2147483647;
 const STREAK_LENGTH = 2.2 * UNITS_PER_POINT;
 // The area of a stroke, in square units, that holds one streak.
 const AREA_PER_STREAK = 0.9 * UNITS_PER_POINT * UNITS_PER_POINT;
-const MINIMUM_THICKNESS = 0.12 * UNITS_PER_POINT;
+const MIN_THICKNESS = 0.12 * UNITS_PER_POINT;
 const THICKNESS_PER_PRESSURE = 1.15 * UNITS_PER_POINT;
 // Bounds the work for a curve between two distant samples.
-const MAXIMUM_STREAKS_PER_CURVE = 400;
+const MAX_STREAKS_PER_CURVE = 400;
 
 /**
  * Returns SVG path data, in 1/32 pt, for the graphite along `nodes`: thin
@@ -34,14 +34,14 @@ export function createGrainPath(nodes) {
     const chord = Math.hypot(end.x - start.x, end.y - start.y);
     const area = 2 * radius * (chord || 4 * radius);
     const streakCount = Math.min(
-      MAXIMUM_STREAKS_PER_CURVE,
+      MAX_STREAKS_PER_CURVE,
       round(area / AREA_PER_STREAK + getNextRandom() / 2),
     );
     const heading = Math.atan2(end.y - start.y, end.x - start.x);
     const halfLength = Math.min(STREAK_LENGTH / 2, radius * 1.5);
     const thickness = Math.min(
       radius * 1.4,
-      MINIMUM_THICKNESS + THICKNESS_PER_PRESSURE * pressure,
+      MIN_THICKNESS + THICKNESS_PER_PRESSURE * pressure,
     );
     for (let index = 0; index < streakCount; index++) {
       const t = (index + 0.5 + getNextRandom() / 2) / streakCount;

@@ -1,4 +1,4 @@
-import {MAXIMUM_PAGE_WIDTH} from './page_layout';
+import {MAX_PAGE_WIDTH} from './page_layout';
 
 const KEYS_PER_ROW = 64;
 
@@ -15,9 +15,7 @@ export function getCellBounds(cellKey, cellSize) {
 /** Returns the keys of the square cells of `cellSize` that `bounds` overlaps. */
 export function getCellKeys({left, top, right, bottom}, cellSize) {
   const firstColumn = Math.floor(Math.max(0, left) / cellSize);
-  const lastColumn = Math.floor(
-    Math.min(MAXIMUM_PAGE_WIDTH - 1, right) / cellSize,
-  );
+  const lastColumn = Math.floor(Math.min(MAX_PAGE_WIDTH - 1, right) / cellSize);
   const keys = [];
   for (
     let row = Math.floor(Math.max(0, top) / cellSize);

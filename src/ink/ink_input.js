@@ -5,8 +5,8 @@ import {isValidPoint} from './stroke';
 
 // A contact that lasted and moved this much before it was cancelled was writing
 // that something interrupted. A system gesture is shorter, and a palm is still.
-const MINIMUM_WRITING_DURATION_MS = 500;
-const MINIMUM_WRITING_DISTANCE = 12;
+const MIN_WRITING_DURATION_MS = 500;
+const MIN_WRITING_DISTANCE = 12;
 
 /**
  * Applies one contact at a time, of stylus or finger, to a page's ink. `preview`
@@ -77,7 +77,7 @@ export class InkInput {
       Math.hypot(
         contact.lastPoint.x - contact.firstPoint.x,
         contact.lastPoint.y - contact.firstPoint.y,
-      ) >= MINIMUM_WRITING_DISTANCE;
+      ) >= MIN_WRITING_DISTANCE;
   }
 
   eraseAlong(points) {
@@ -121,7 +121,7 @@ export class InkInput {
   /** Ends a contact that the system took away. */
   cancel() {
     const {hasMoved, firstPoint, lastPoint} = this.contact ?? {};
-    if (hasMoved && lastPoint.t - firstPoint.t >= MINIMUM_WRITING_DURATION_MS) {
+    if (hasMoved && lastPoint.t - firstPoint.t >= MIN_WRITING_DURATION_MS) {
       this.end();
     } else {
       this.discard();

@@ -4,7 +4,7 @@ const {round, sqrt} = Math;
 
 // A curve that turns by more than 45 degrees is split before it is offset.
 const SPLIT_COSINE = Math.SQRT1_2;
-const MAXIMUM_SPLIT_DEPTH = 4;
+const MAX_SPLIT_DEPTH = 4;
 
 // Control and end points of a unit semicircle in four quadratic curves, as
 // multiples of the radius vector at its start and of that vector's normal.
@@ -67,7 +67,7 @@ export function createOutlinePath(nodes) {
     }
 
     const cosine = inX * outX + inY * outY;
-    if (cosine < SPLIT_COSINE && depth < MAXIMUM_SPLIT_DEPTH) {
+    if (cosine < SPLIT_COSINE && depth < MAX_SPLIT_DEPTH) {
       const firstControl = getMidpoint(start, control);
       const secondControl = getMidpoint(control, end);
       const middle = getMidpoint(firstControl, secondControl);

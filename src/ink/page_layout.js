@@ -4,7 +4,7 @@ const COMPACT_WINDOW_WIDTH = 600;
 const COMPACT_PAGE = {width: 390, height: 700};
 const REGULAR_PAGE = {width: 768, height: 1024};
 
-export const MAXIMUM_PAGE_WIDTH = REGULAR_PAGE.width;
+export const MAX_PAGE_WIDTH = REGULAR_PAGE.width;
 export const RULING_WIDTH = 0.75;
 export const TEXT_FONT = 'Literata-Regular';
 export const PAGE_NUMBER_FONT_SIZE = 12;

@@ -5,15 +5,15 @@ export const PRESSURE_LEVELS = 255;
 export const WIDTH_UNITS_PER_POINT = 100;
 /** The length of one sample in `stroke.samples`: x, y, pressure, t. */
 export const SAMPLE_STRIDE = 4;
-export const MAXIMUM_WIDTH = 200;
-export const MAXIMUM_COORDINATE = 2 ** 20;
+export const MAX_WIDTH = 200;
+export const MAX_COORDINATE = 2 ** 20;
 
 const HEX_COLOUR = /^#[0-9a-f]{6}$/i;
 
 export function isValidPoint({x, y, pressure, t}) {
   return (
-    Math.abs(x) <= MAXIMUM_COORDINATE &&
-    Math.abs(y) <= MAXIMUM_COORDINATE &&
+    Math.abs(x) <= MAX_COORDINATE &&
+    Math.abs(y) <= MAX_COORDINATE &&
     Number.isFinite(pressure) &&
     Number.isSafeInteger(Math.round(t))
   );
@@ -39,8 +39,8 @@ export function createStrokeStyle({tool, colour, width}) {
   if (tool !== 'whiteInk' && !HEX_COLOUR.test(colour)) {
     throw new RangeError(`colour must have the form #RRGGBB: ${colour}`);
   }
-  if (!(width >= 1 / WIDTH_UNITS_PER_POINT && width <= MAXIMUM_WIDTH)) {
-    throw new RangeError(`width must be 0.01 to ${MAXIMUM_WIDTH}: ${width}`);
+  if (!(width >= 1 / WIDTH_UNITS_PER_POINT && width <= MAX_WIDTH)) {
+    throw new RangeError(`width must be 0.01 to ${MAX_WIDTH}: ${width}`);
   }
   return {
     tool,

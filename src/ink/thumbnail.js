@@ -17,7 +17,7 @@ import {UNITS_PER_POINT} from './stroke';
 const SIGNATURE = [0x44, 0x4c, 0x54]; // "DLT"
 const VERSION = 1;
 const TOLERANCE = 1.2 * UNITS_PER_POINT;
-const MAXIMUM_TEXT_LENGTH = 2400;
+const MAX_TEXT_LENGTH = 2400;
 // In place of a vertex count, announces the style of the polylines that follow.
 const STYLE_MARKER = 0;
 
@@ -121,7 +121,7 @@ export function createThumbnail({
 }) {
   // A cut may split a surrogate pair, so a trailing high surrogate is dropped.
   const text = strToU8(
-    typedText.slice(0, MAXIMUM_TEXT_LENGTH).replace(/[\uD800-\uDBFF]$/, ''),
+    typedText.slice(0, MAX_TEXT_LENGTH).replace(/[\uD800-\uDBFF]$/, ''),
   );
   const header = [...SIGNATURE, VERSION];
   [width, height, lineSpacing ?? 0, text.length].forEach(value =>

@@ -16,7 +16,7 @@ import {
   listChildSyncHeaders,
   listEmptiedEntryIds,
 } from '../database/repositories/sync_record_repository';
-import {getPageSize, MAXIMUM_PAGE_WIDTH} from '../ink/page_layout';
+import {getPageSize, MAX_PAGE_WIDTH} from '../ink/page_layout';
 import {includesClock, serialiseClock} from './clock';
 import {mergeRecords} from './merge_rules';
 import {readRecord, writeRecord} from './record_storage';
@@ -99,7 +99,7 @@ async function buildReplacementPage(session, entryId) {
   const {width, height} = getPageSize(
     versionHeader
       ? (await getPageVersion(session, versionHeader.id)).width
-      : MAXIMUM_PAGE_WIDTH,
+      : MAX_PAGE_WIDTH,
   );
   const headers = await listChildSyncHeaders(session, entryId);
   const deletedPages = headers.filter(({type}) => type === 'page');

@@ -14,7 +14,7 @@ const BLANK_PAGE = {
   polylines: [],
 };
 // In view points. Thinner ink would fade away at thumbnail size.
-const MINIMUM_STROKE_WIDTH = 0.25;
+const MIN_STROKE_WIDTH = 0.25;
 const PENCIL_OPACITY = 0.6;
 
 /** An unreadable thumbnail is blank paper until the page's next save. */
@@ -65,7 +65,7 @@ export const PageThumbnail = memo(function PageThumbnail({
           fill="none"
           stroke={resolveStrokeColour(polyline, paper.pageColour)}
           strokeOpacity={getOpacity(polyline.tool, paper.pageColour)}
-          strokeWidth={Math.max(polyline.width, MINIMUM_STROKE_WIDTH / scale)}
+          strokeWidth={Math.max(polyline.width, MIN_STROKE_WIDTH / scale)}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

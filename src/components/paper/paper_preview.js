@@ -7,7 +7,7 @@ import {StaticPage} from './static_page';
 
 const HEIGHT = 116;
 // What the typed line needs at the widest spacing.
-const MINIMUM_PAGE_WIDTH = 360;
+const MIN_PAGE_WIDTH = 360;
 const FIRST_BASELINE = 44;
 
 /** A strip of `paper` with a handwritten and a typed line. */
@@ -33,7 +33,7 @@ export function PaperPreview({paper}) {
           paper={paper}
           strokes={strokes}
           typedText={'\njumps over the lazy dog.'}
-          scale={Math.min(1, width / MINIMUM_PAGE_WIDTH)}
+          scale={Math.min(1, width / MIN_PAGE_WIDTH)}
           top={getBaseline(pageLayout, 1) - FIRST_BASELINE}
           width={width}
           height={HEIGHT}

@@ -8,7 +8,7 @@ import {InkShapes} from './ink_svg';
 import {RuledText} from './ruled_text';
 
 // Keeps the ruling of a thumbnail visible.
-const MINIMUM_RULING_WIDTH = 0.25;
+const MIN_RULING_WIDTH = 0.25;
 
 function createRulingPath(pageLayout, rulingStyle, rulingWidth) {
   const {rows, columns} = getRulingLines(pageLayout, rulingStyle, rulingWidth);
@@ -48,7 +48,7 @@ export function StaticPage({
           d={createRulingPath(pageLayout, paper.rulingStyle, width / scale)}
           fill="none"
           stroke={resolveRulingColour(paper.rulingColour, pageColour)}
-          strokeWidth={Math.max(RULING_WIDTH, MINIMUM_RULING_WIDTH / scale)}
+          strokeWidth={Math.max(RULING_WIDTH, MIN_RULING_WIDTH / scale)}
         />
         <G transform={`scale(${PATH_SCALE})`}>
           <InkShapes shapes={getInkShapes(strokes, pageColour)} />

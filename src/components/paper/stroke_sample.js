@@ -10,12 +10,12 @@ import {InkShapes, InkSvg} from './ink_svg';
 
 const HEIGHT = 56;
 const SIDE_MARGIN = 28;
-const MAXIMUM_LENGTH = 240;
+const MAX_LENGTH = 240;
 const POINT_COUNT = 80;
 
 /** A wave across a box of `boxWidth`, with pressure that rises and falls. */
 function createWave(style, boxWidth, {amplitude, cycleCount}) {
-  const length = Math.min(MAXIMUM_LENGTH, boxWidth - 2 * SIDE_MARGIN);
+  const length = Math.min(MAX_LENGTH, boxWidth - 2 * SIDE_MARGIN);
   const points = Array.from({length: POINT_COUNT + 1}, (_, index) => {
     const fraction = index / POINT_COUNT;
     return {

@@ -1,4 +1,4 @@
-const MINIMUM_BLOCK_LENGTH = 1000;
+const MIN_BLOCK_LENGTH = 1000;
 
 /**
  * Splits long text at line feeds, into blocks that stack to the same lines. iOS
@@ -7,14 +7,14 @@ const MINIMUM_BLOCK_LENGTH = 1000;
 export function splitTextBlocks(text) {
   const blocks = [];
   let start = 0;
-  let end = text.indexOf('\n', MINIMUM_BLOCK_LENGTH);
+  let end = text.indexOf('\n', MIN_BLOCK_LENGTH);
   while (end !== -1 && end < text.length - 1) {
     // Platforms disagree on the height of an empty last line.
     if (text[end - 1] !== '\n') {
       blocks.push(text.slice(start, end));
       start = end + 1;
     }
-    end = text.indexOf('\n', Math.max(end + 1, start + MINIMUM_BLOCK_LENGTH));
+    end = text.indexOf('\n', Math.max(end + 1, start + MIN_BLOCK_LENGTH));
   }
   return [...blocks, text.slice(start)];
 }

@@ -17,7 +17,7 @@ const PAN_THRESHOLD = 12;
 const PINCH_THRESHOLD = 0.06;
 const SWIPE_SLOPE = 1.3;
 // While zooming out, ink is redrawn smaller at this ratio to bound its bitmaps.
-const MAXIMUM_OVERSAMPLING = 1.4;
+const MAX_OVERSAMPLING = 1.4;
 
 /**
  * Returns the gestures with which fingers scroll, zoom and turn a page. A gesture
@@ -144,7 +144,7 @@ export function useNavigationGestures({
       const next = zoomCamera(viewport, current, current.scale * change, focus);
       isZooming.set(true);
       setCamera(camera, next);
-      if (camera.rasterScale.get() > next.scale * MAXIMUM_OVERSAMPLING) {
+      if (camera.rasterScale.get() > next.scale * MAX_OVERSAMPLING) {
         camera.rasterScale.set(next.scale);
       }
     },

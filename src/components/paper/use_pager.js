@@ -9,7 +9,7 @@ const TURN_SPRING = {duration: 240, dampingRatio: 1, overshootClamping: true};
 // TURN_SHARE of the view's width.
 const TURN_SHARE = 0.3;
 const PROJECTION_SECONDS = 0.15;
-const MINIMUM_TURN_DISTANCE = 32;
+const MIN_TURN_DISTANCE = 32;
 const EDGE_RESISTANCE = 0.25;
 
 export function dragPager(pager, changeX) {
@@ -33,7 +33,7 @@ export function releasePager(pager, velocityX) {
   const shouldTurn =
     velocityX !== null &&
     (direction > 0 ? pager.hasNext : pager.hasPrevious) &&
-    Math.abs(offset) * width > MINIMUM_TURN_DISTANCE &&
+    Math.abs(offset) * width > MIN_TURN_DISTANCE &&
     projected * direction > TURN_SHARE;
   position.set(withSpring(number + (shouldTurn ? direction : 0), TURN_SPRING));
   if (shouldTurn) {

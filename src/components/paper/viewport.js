@@ -4,18 +4,18 @@ import {alignBounds} from '../../ink/bounds';
 import {TILE_SIZE} from '../../ink/page_ink';
 import {COMPACT_WIDTH} from '../../theme/tokens';
 
-const MAXIMUM_FIT_SCALE = 1.5;
-const MAXIMUM_ZOOM = 5;
+const MAX_FIT_SCALE = 1.5;
+const MAX_ZOOM = 5;
 const REGULAR_GUTTER = 26;
-const MINIMUM_SCROLL_RANGE = 120;
+const MIN_SCROLL_RANGE = 120;
 // The last line can be scrolled up by this share of the view, for the hand.
 const TRAILING_SPACE_SHARE = 0.3;
-const MAXIMUM_SVG_SIZE = 300;
+const MAX_SVG_SIZE = 300;
 
 export function createViewport({viewSize, insets, pageWidth, pageHeight}) {
   const gutter = viewSize.width < COMPACT_WIDTH ? 0 : REGULAR_GUTTER;
   const fitScale = Math.min(
-    MAXIMUM_FIT_SCALE,
+    MAX_FIT_SCALE,
     (viewSize.width - 2 * gutter) / pageWidth,
   );
   return {
@@ -27,7 +27,7 @@ export function createViewport({viewSize, insets, pageWidth, pageHeight}) {
     pageWidth,
     pageHeight,
     fitScale,
-    maximumScale: Math.max(1, fitScale) * MAXIMUM_ZOOM,
+    maximumScale: Math.max(1, fitScale) * MAX_ZOOM,
   };
 }
 
@@ -49,7 +49,7 @@ export function getScrollRanges(viewport, scale) {
         : [spareWidth - gutter, gutter],
     y: [
       Math.min(
-        topInset - MINIMUM_SCROLL_RANGE,
+        topInset - MIN_SCROLL_RANGE,
         lowestBottom - viewport.pageHeight * scale,
       ),
       topInset,
@@ -105,7 +105,7 @@ export function getRenderRegion(viewport, camera, rasterScale) {
     2 **
       Math.max(
         0,
-        Math.ceil(Math.log2((TILE_SIZE * rasterScale) / MAXIMUM_SVG_SIZE)),
+        Math.ceil(Math.log2((TILE_SIZE * rasterScale) / MAX_SVG_SIZE)),
       );
   const visible = getVisibleBounds(viewport, camera);
   const {left, top, right, bottom} = alignBounds(
