@@ -118,6 +118,24 @@ describe('the entry list', () => {
     expect(library.entries).toHaveLength(1);
   });
 
+  test('is not empty once an entry is added while it is hidden', async () => {
+    library.setVisible(false);
+
+    await journal.addEntry();
+
+    expect(library.isEmpty).toBe(false);
+  });
+
+  test('is empty after reading a change that added nothing to it', async () => {
+    await library.openCollection(TRASH);
+    library.setVisible(false);
+    await journal.addEntry();
+
+    await library.setVisible(true);
+
+    expect(library.isEmpty).toBe(true);
+  });
+
   test('reports a failed read, and recovers on retry', async () => {
     journal.registry.setState('disk', 'unreadable');
     await library.refresh();

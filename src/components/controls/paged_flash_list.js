@@ -45,7 +45,7 @@ export const PagedFlashList = observer(function PagedFlashListView({
         {store.hasFailed ? (
           <ReadFailure onRetry={() => store.refresh()} />
         ) : (
-          emptyState
+          store.isEmpty && emptyState
         )}
       </ScrollView>
     );

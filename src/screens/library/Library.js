@@ -31,7 +31,7 @@ export const LibraryScreen = observer(function LibraryView() {
   const collectionId = library.loadedCriteria?.collectionId;
   const hasEntries = library.entries.length > 0;
   // The empty journal has a New page button of its own.
-  const hasNewPageButton = hasEntries || collectionId !== ALL_PAGES;
+  const hasNewPageButton = !library.isEmpty || collectionId !== ALL_PAGES;
 
   function renderListHeader() {
     if (!hasEntries) {

@@ -13,8 +13,15 @@ export const PagedList = types
     /** The `criteria` that `entries` were read with; null before the first read. */
     loadedCriteria: null,
     hasFailed: false,
+    /** Whether an entry changed while the list was hidden, after its last read. */
+    hasUnreadChanges: false,
   }))
   .views(self => ({
+    /** False while `entries` may lack an entry that was created meanwhile. */
+    get isEmpty() {
+      return self.entries.length === 0 && !self.hasUnreadChanges;
+    },
+
     get isLoaded() {
       return (
         JSON.stringify(self.loadedCriteria) === JSON.stringify(self.criteria)
@@ -44,6 +51,7 @@ export const PagedList = types
           hasMore: entries.length === size,
           loadedCriteria: criteria,
           hasFailed: false,
+          hasUnreadChanges: false,
         });
       }
     }
@@ -102,6 +110,8 @@ export const PagedList = types
             isStale = true;
             if (isVisible) {
               self.refresh();
+            } else if (entryIds.length > 0 && !self.hasUnreadChanges) {
+              self.setState({hasUnreadChanges: true});
             }
           }),
         );
