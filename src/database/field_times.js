@@ -1,5 +1,6 @@
 // Folders and entries record when each editable field last changed, in
 // `fieldTimes`, so that changes to different fields on two devices both survive.
+import {parseStoredJson} from '../utils/stored_json';
 
 /** Returns a time after `previousTime`, even if the clock has moved back. */
 export function getNextTime(session, previousTime = 0) {
@@ -17,8 +18,9 @@ export function applyFieldChanges(session, record, changes) {
   return {...record, ...changes, fieldTimes};
 }
 
+/** Damaged times count as none, so that the record still opens. */
 export function parseFieldTimes(row) {
-  return row && {...row, fieldTimes: JSON.parse(row.fieldTimes)};
+  return row && {...row, fieldTimes: parseStoredJson(row.fieldTimes) ?? {}};
 }
 
 export function serialiseFieldTimes(record) {

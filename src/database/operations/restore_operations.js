@@ -9,6 +9,7 @@ import {
   mergeFolders,
   mergePositions,
 } from '../records/record_merge';
+import {repairEntry, repairFolder, repairPage} from '../records/record_repair';
 import {entrySchema, folderSchema} from '../records/record_schemas';
 import {getEntry, upsertEntry} from '../repositories/entry_repository';
 import {getFolder, upsertFolder} from '../repositories/folder_repository';
@@ -35,8 +36,9 @@ function renewRetention(session, removedAt) {
     : removedAt;
 }
 
-async function restoreFolder(session, folder) {
-  const stored = await getFolder(session, folder.id);
+async function restoreFolderRow(session, folder) {
+  const storedRow = await getFolder(session, folder.id);
+  const stored = storedRow && repairFolder(storedRow);
   const merged = stored ? mergeFolders(stored, folder) : folder;
   if (stored && isSameRecord(folderSchema, stored, merged)) {
     return null;
@@ -65,8 +67,9 @@ function mergeStoredEntry(session, stored, entry) {
   });
 }
 
-async function restoreEntry(session, entry) {
-  const stored = await getEntry(session, entry.id);
+async function restoreEntryRow(session, entry) {
+  const storedRow = await getEntry(session, entry.id);
+  const stored = storedRow && repairEntry(storedRow);
   const merged = stored
     ? mergeStoredEntry(session, stored, entry)
     : applyFieldChanges(session, entry, {
@@ -80,7 +83,7 @@ async function restoreEntry(session, entry) {
   return stored ? 'updated' : 'added';
 }
 
-async function restorePageVersion(session, version) {
+async function restorePageVersionRow(session, version) {
   if (await hasPageVersion(session, version.id)) {
     return null;
   }
@@ -91,8 +94,9 @@ async function restorePageVersion(session, version) {
 }
 
 /** Of two pages that differ, the older becomes an earlier version, once. */
-async function restorePage(session, page) {
-  const stored = await getPage(session, page.id);
+async function restorePageRow(session, page) {
+  const storedRow = await getPage(session, page.id);
+  const stored = storedRow && repairPage(storedRow);
   const position = mergePositions(stored ?? page, page);
   const isNewer = !stored || page.updatedAt > stored.updatedAt;
   if (stored && !hasSameContent(stored, page)) {
@@ -121,12 +125,12 @@ function storeSilently(insertRow) {
 }
 
 export const ROW_RESTORERS = {
-  folders: restoreFolder,
+  folders: restoreFolderRow,
   prompts: storeSilently(insertPrompt),
   promptSets: storeSilently((session, row) =>
     insertPromptSet(session, {...row, prompts: []}),
   ),
-  entries: restoreEntry,
-  pageVersions: restorePageVersion,
-  pages: restorePage,
+  entries: restoreEntryRow,
+  pageVersions: restorePageVersionRow,
+  pages: restorePageRow,
 };

@@ -16,23 +16,39 @@ export async function countRows(session, table) {
   return row.count;
 }
 
-/** Awaits `visit(row)` for each row of `table`, as its repository returns it. */
+/** Awaits `visit(row)` for each row of `table`, which must have a rowid, as its repository returns it. */
 export async function visitRows(session, table, visit) {
-  const keyColumns = table === 'promptSets' ? ['source', 'date'] : ['id'];
-  const key = keyColumns.join(', ');
-  let lastKey = keyColumns.map(() => '');
+  let lastRowId = 0;
   let rows;
   do {
     rows = await session.execute(
-      `SELECT * FROM ${table} WHERE (${key}) > (${lastKey.map(() => '?')})
-       ORDER BY ${key} LIMIT ${BATCH_ROW_COUNT}`,
-      lastKey,
+      `SELECT rowid AS rowId, * FROM ${table} WHERE rowid > ?
+      ORDER BY rowid LIMIT ${BATCH_ROW_COUNT}`,
+      [lastRowId],
     );
-    for (const row of rows) {
-      lastKey = keyColumns.map(column => row[column]);
+    for (const {rowId, ...row} of rows) {
+      lastRowId = rowId;
       await visit(ROW_PARSERS[table]?.(row) ?? row);
     }
   } while (rows.length === BATCH_ROW_COUNT);
+}
+
+export async function listPromptIds(session) {
+  const rows = await session.execute('SELECT id FROM prompts');
+  return rows.map(row => row.id);
+}
+
+export function listPromptSets(session) {
+  return session.execute('SELECT source, date FROM promptSets');
+}
+
+/** Returns the ids that pages or earlier versions refer to, but no entry has. */
+export async function listMissingEntryIds(session) {
+  const rows = await session.execute(
+    `SELECT entryId FROM pages UNION SELECT entryId FROM pageVersions
+    EXCEPT SELECT id FROM entries`,
+  );
+  return rows.map(row => row.entryId);
 }
 
 export async function hasPageVersion(session, versionId) {

@@ -1,3 +1,4 @@
+import {parseStoredJson} from '../../utils/stored_json';
 import {upsertRow} from '../upsert_row';
 
 const COLUMNS = [
@@ -12,7 +13,9 @@ const COLUMNS = [
 ];
 
 export function parsePromptRow(row) {
-  return row && {...row, storyAttribution: JSON.parse(row.storyAttribution)};
+  return (
+    row && {...row, storyAttribution: parseStoredJson(row.storyAttribution)}
+  );
 }
 
 export async function getPrompt(session, promptId) {

@@ -22,7 +22,7 @@ export const LIMITS = {
 };
 export const ARCHIVE_LIMIT_LABEL = `${LIMITS.archiveLength / 1e9} GB`;
 
-const promptSetSchema = z.object({
+export const promptSetSchema = z.object({
   source: z.enum(['guided', 'yesterday']),
   date: calendarDateSchema,
 });

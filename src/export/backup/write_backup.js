@@ -1,5 +1,4 @@
 import {strToU8} from 'fflate';
-import {countRows, visitRows} from '../../database/queries/backup_queries';
 import {encodeRecord} from '../../database/records/record_codec';
 import {
   FORMAT_NAME,
@@ -9,6 +8,7 @@ import {
   MEMBER_SCHEMAS,
   TABLES,
 } from './format';
+import {createJournalReader} from './journal_reader';
 import {createZipWriter} from './zip_writer';
 
 // Rows share members of about this size, which keeps each step short and a
@@ -23,7 +23,7 @@ function estimateLength(row) {
   );
 }
 
-async function writeTable(session, table, {zip, onRow}) {
+async function writeTable(reader, table, {zip, onRow}) {
   let memberNumber = 0;
   let rows = [];
   let length = 0;
@@ -36,7 +36,7 @@ async function writeTable(session, table, {zip, onRow}) {
     await zip.addMember(getMemberName(table, memberNumber), bytes);
   }
 
-  await visitRows(session, table, async row => {
+  await reader.visitTable(table, async row => {
     await onRow();
     rows.push(row);
     length += estimateLength(row);
@@ -51,14 +51,13 @@ async function writeTable(session, table, {zip, onRow}) {
 
 /**
  * Writes the whole journal and `settings` to `output`. It is one `read`, so no
- * edit or sync falls between two tables.
+ * edit or sync falls between two tables. Returns the journal reader's
+ * `{damageByTable}`.
  */
 export function writeBackup({database, settings, job, output}) {
   return database.read(async session => {
-    const rowCounts = {};
-    for (const table of TABLES) {
-      rowCounts[table] = await countRows(session, table);
-    }
+    const reader = await createJournalReader(session);
+    const {rowCounts, damageByTable} = reader;
     const zip = createZipWriter(output);
     const manifest = {
       format: FORMAT_NAME,
@@ -79,8 +78,9 @@ export function writeBackup({database, settings, job, output}) {
       const holdsPages = table === 'pages' || table === 'pageVersions';
       const onRow = () =>
         job.checkpoint(holdsPages ? writtenPageCount++ / pageCount : 0);
-      await writeTable(session, table, {zip, onRow});
+      await writeTable(reader, table, {zip, onRow});
     }
     await zip.finish();
+    return {damageByTable};
   });
 }

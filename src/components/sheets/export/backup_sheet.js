@@ -2,11 +2,13 @@ import Archive from 'lucide-react-native/icons/archive';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import {observer} from 'mobx-react';
+import {useState} from 'react';
 import {useStores} from '../../../stores/stores_context';
 import {Button} from '../../controls/button';
 import {Row} from '../../controls/row';
 import {Section} from '../../controls/section';
 import {useCloseSheet} from '../sheet';
+import {BackupDamage} from './backup_damage';
 import {ExportFailure} from './export_failure';
 import {JobProgress} from './job_progress';
 import {JobSheet} from './job_sheet';
@@ -14,11 +16,25 @@ import {JobSheet} from './job_sheet';
 export const BackupSheet = observer(function BackupSheet() {
   const {exports: store} = useStores();
   const closeSheet = useCloseSheet();
+  const [damageByTable, setDamageByTable] = useState(null);
 
   async function createBackup() {
-    if (await store.backUp()) {
+    const result = await store.backUp();
+    if (result && Object.keys(result.damageByTable).length > 0) {
+      setDamageByTable(result.damageByTable);
+    } else if (result) {
       closeSheet();
     }
+  }
+
+  if (damageByTable) {
+    return (
+      <JobSheet
+        title="Back up"
+        footer={<Button label="Done" onPress={() => closeSheet()} />}>
+        <BackupDamage damageByTable={damageByTable} />
+      </JobSheet>
+    );
   }
 
   return (
