@@ -2,6 +2,7 @@ import {CodedError} from '../../src/utils/coded_error';
 import {createFakeCloud} from './sync/fake_cloud';
 import {
   editLatestPage,
+  writeDamagedObject,
   writeEntry,
   writeNewerObject,
 } from './sync/second_device';
@@ -53,6 +54,7 @@ export function createSyncStore(registry, {storage}) {
     ['sync.writeEntry', 'Other device: write an entry', writeEntry],
     ['sync.editPage', 'Other device: edit the latest page', editLatestPage],
     ['sync.writeNewer', 'Other device: use a newer format', writeNewerObject],
+    ['sync.writeDamaged', 'Cloud: add a damaged object', writeDamagedObject],
     [
       'sync.expireCursors',
       'Cloud: expire cursors',

@@ -24,9 +24,12 @@ const UNAVAILABLE_PROBLEMS = [
 ];
 
 /** Returns what a completed run left unsynced, or null. */
-function findProblem({hasNewerObjects, hasInvalidRecords}) {
+function findProblem({hasNewerObjects, hasDamagedObjects, hasInvalidRecords}) {
   if (hasNewerObjects) {
     return 'newerVersion';
+  }
+  if (hasDamagedObjects) {
+    return 'damagedObject';
   }
   return hasInvalidRecords ? 'invalidRecord' : null;
 }
@@ -71,6 +74,7 @@ export const Sync = types
     const {syncStore} = services;
     let engine;
     let isAccountAccepted = false;
+    let isRepairRequested = false;
 
     function reportState(changes) {
       if (isAlive(self)) {
@@ -79,6 +83,8 @@ export const Sync = types
     }
 
     async function runSync({onProgress}) {
+      const isRepair = isRepairRequested;
+      isRepairRequested = false;
       reportState({isRunning: true});
       try {
         if (isAccountAccepted) {
@@ -86,7 +92,7 @@ export const Sync = types
           await engine.acceptAccount();
           reportState({lastSyncAt: null});
         }
-        const result = await engine.run({onProgress});
+        const result = await engine.run({onProgress, isRepair});
         reportState({
           lastSyncAt: result.lastSyncAt,
           problem: findProblem(result),
@@ -160,6 +166,7 @@ export const Sync = types
         }
         self.enabled = isEnabled;
         isAccountAccepted = false;
+        isRepairRequested = false;
         scheduler.stop();
         if (isEnabled) {
           yield self.signIn();
@@ -176,6 +183,12 @@ export const Sync = types
       }),
 
       syncNow() {
+        scheduler.requestRun();
+      },
+
+      /** The user's consent to remove the damaged objects from the cloud. */
+      repairCloud() {
+        isRepairRequested = true;
         scheduler.requestRun();
       },
 

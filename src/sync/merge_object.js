@@ -29,14 +29,15 @@ import {findEntryRecord} from './sync_object';
 import {createDerivedRecord, deriveId, getStateId} from './sync_record';
 
 /** Devices that resolve the same conflict derive the same earlier version. */
-function createConflictVersion(session, {id, clock, value}) {
-  return createDerivedRecord('pageVersion', {
+export function keepConflictVersion(session, {id, clock, value}) {
+  const version = createDerivedRecord('pageVersion', {
     ...value,
     id: deriveId('conflict', id, value.revision, serialiseClock(clock)),
     pageId: id,
     reason: 'conflict',
     replacedAt: session.time,
   });
+  return mergeRecord(session, version);
 }
 
 export async function mergeRecord(session, record) {
@@ -48,7 +49,7 @@ export async function mergeRecord(session, record) {
   const localRecord = await readRecord(session, header);
   const {record: mergedRecord, loser} = mergeRecords(localRecord, record);
   if (loser) {
-    await mergeRecord(session, createConflictVersion(session, loser));
+    await keepConflictVersion(session, loser);
   }
   if (getStateId(mergedRecord) !== header.stateId) {
     await writeRecord(session, mergedRecord, localRecord.value);

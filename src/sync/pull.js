@@ -13,7 +13,8 @@ import {writeAfterStamping} from './stamp_changes';
 // Also the size of a transaction, and so the most merges that a save waits for.
 const DOWNLOAD_BATCH_SIZE = 10;
 
-async function downloadObjects(run, listedKeys) {
+/** Downloads and merges those of `listedKeys` that the journal has not merged. */
+export async function downloadObjects(run, listedKeys) {
   const keys = await run.database.read(session =>
     filterUnknownKeys(session, listedKeys),
   );

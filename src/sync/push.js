@@ -75,9 +75,10 @@ async function uploadObjects({database, store, checkAccess}, uploads) {
   );
 }
 
-async function deleteSupersededObjects({database, store, checkAccess}) {
+/** Deletes the objects that `listBatch(session, limit)` returns, until it returns none. */
+export async function deleteObjects({database, store, checkAccess}, listBatch) {
   const listKeys = () =>
-    database.read(session => listSupersededKeys(session, BATCH_SIZE));
+    database.read(session => listBatch(session, BATCH_SIZE));
   for (let keys = await listKeys(); keys.length > 0; keys = await listKeys()) {
     await checkAccess();
     await store.deleteObjects(keys);
@@ -96,7 +97,7 @@ export async function pushChanges(run) {
   const uploadedIds = new Set();
   const invalidIds = [];
   for (;;) {
-    await deleteSupersededObjects(run);
+    await deleteObjects(run, listSupersededKeys);
     const uploads = await writeAfterStamping(
       run,
       session => readUploads(session, invalidIds),

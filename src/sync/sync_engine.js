@@ -1,6 +1,6 @@
 import {
   clearSyncObjects,
-  listNewerObjectKeys,
+  listUnreadableKeys,
 } from '../database/repositories/sync_object_repository';
 import {
   getSyncedSettings,
@@ -10,13 +10,26 @@ import {
 import {CodedError} from '../utils/coded_error';
 import {retryNewerObjects} from './apply_objects';
 import {mergeRecord} from './merge_object';
-import {pullChanges} from './pull';
-import {pushChanges} from './push';
+import {downloadObjects, pullChanges} from './pull';
+import {deleteObjects, pushChanges} from './push';
 import {SETTINGS_ID} from './sync_object';
 import {createDerivedRecord} from './sync_record';
 
 const ACTOR_ID_LENGTH = 12;
 const RECOVERABLE_ERROR_CODES = ['cursorExpired', 'tokenExpired'];
+
+const listDamagedKeys = session => listUnreadableKeys(session, 'corrupt');
+
+/**
+ * Deletes the objects that are still damaged at a second download. Each device
+ * that holds one of their states then uploads it again.
+ */
+async function removeDamagedObjects(run) {
+  await downloadObjects(run, await run.database.read(listDamagedKeys));
+  await deleteObjects(run, async (session, limit) =>
+    (await listDamagedKeys(session)).slice(0, limit),
+  );
+}
 
 /**
  * Syncs `database` and `settings`, which has `sharedSnapshot` and
@@ -55,21 +68,25 @@ export function createSyncEngine({database, store, settings}) {
     await settings.mergeSharedSnapshot(snapshot);
   }
 
-  async function runOnce(onProgress) {
+  async function runOnce({onProgress = () => {}, isRepair = false}) {
     const run = {database, store, actorId, checkAccess, onProgress};
     if (!hasRetriedNewerObjects) {
       await retryNewerObjects(run);
       hasRetriedNewerObjects = true;
     }
     await pullChanges(run);
+    if (isRepair) {
+      await removeDamagedObjects(run);
+    }
     await exchangeSettings();
     const {hasInvalidRecords} = await pushChanges(run);
     return writeSyncData(async session => {
       await updateSyncState(session, {lastSyncAt: session.time});
-      const newerKeys = await listNewerObjectKeys(session);
+      const newerKeys = await listUnreadableKeys(session, 'newerVersion');
       return {
         lastSyncAt: session.time,
         hasNewerObjects: newerKeys.length > 0,
+        hasDamagedObjects: (await listDamagedKeys(session)).length > 0,
         hasInvalidRecords,
       };
     });
@@ -77,13 +94,14 @@ export function createSyncEngine({database, store, settings}) {
 
   return {
     /**
-     * Pulls, then pushes, calling `onProgress` after each transferred batch.
-     * Resolves to `{lastSyncAt, hasNewerObjects, hasInvalidRecords}`. Rejects
-     * with the store's errors, or with code 'disabled' or 'accountChanged'.
+     * Pulls, then pushes, calling `options.onProgress` after each transferred
+     * batch. With `options.isRepair` it also removes the damaged objects. Resolves
+     * to `{lastSyncAt, hasNewerObjects, hasDamagedObjects, hasInvalidRecords}`.
+     * Rejects with the store's errors, or with code 'disabled' or 'accountChanged'.
      */
-    async run({onProgress = () => {}} = {}) {
+    async run(options = {}) {
       try {
-        return await runOnce(onProgress);
+        return await runOnce(options);
       } catch (error) {
         if (!RECOVERABLE_ERROR_CODES.includes(error.code)) {
           throw error;
@@ -91,7 +109,7 @@ export function createSyncEngine({database, store, settings}) {
         if (error.code === 'cursorExpired') {
           await writeSyncData(clearSyncObjects);
         }
-        return runOnce(onProgress);
+        return runOnce(options);
       }
     },
 

@@ -46,7 +46,7 @@ async function findLatestPageObject(cloud) {
     try {
       objects.push(decodeSyncObject(bytes));
     } catch {
-      // Written by `writeNewerObject`.
+      // Written by `writeNewerObject` or `writeDamagedObject`.
     }
   }
   const getTime = ({records}) => records[0].value.updatedAt;
@@ -93,4 +93,8 @@ export function writeNewerObject(cloud) {
   const bytes = encodeSyncObject({records: [settings], prompt: null});
   bytes[FORMAT_VERSION_OFFSET] += 1;
   return cloud.saveObjects([{name: createId(), bytes}]);
+}
+
+export function writeDamagedObject(cloud) {
+  return cloud.saveObjects([{name: createId(), bytes: Uint8Array.of(0)}]);
 }

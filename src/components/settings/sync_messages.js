@@ -74,6 +74,20 @@ function listCommonProblems(providerName) {
       title: 'Another device has a newer Dayleaf',
       nextStep: 'Update Dayleaf here to see what was written there.',
     },
+    damagedObject: {
+      title: `Part of your journal in ${providerName} is damaged`,
+      nextStep:
+        'Nothing on this device was replaced, but a page may be missing or out of date here.',
+      action: {
+        label: 'Repair',
+        name: 'repairCloud',
+        confirmation: {
+          title: `Repair your journal in ${providerName}?`,
+          message: `The damaged copies will be removed from ${providerName}, and your devices will upload theirs the next time they sync. Nothing is removed from any device.`,
+          confirmLabel: 'Replace damaged copies',
+        },
+      },
+    },
     invalidRecord: {
       title: 'Part of your journal couldn’t be synced',
       nextStep:

@@ -1,12 +1,11 @@
 import {refreshUploadFlags} from './sync_record_repository';
 import {updateSyncState} from './sync_state_repository';
 
-/** Returns those of `keys` that have been neither downloaded nor uploaded here. */
+/** Returns those of `keys` that have been neither merged nor uploaded here. */
 export async function filterUnknownKeys(session, keys) {
   const rows = await session.execute(
     `SELECT value FROM json_each(?)
-     WHERE value NOT IN (SELECT key FROM syncObjects)
-       AND value NOT IN (SELECT key FROM unreadableSyncObjects)`,
+     WHERE value NOT IN (SELECT key FROM syncObjects)`,
     [JSON.stringify(keys)],
   );
   return rows.map(row => row.value);
@@ -23,19 +22,19 @@ export async function upsertSyncObject(session, key, {type, id, stateId}) {
   await refreshUploadFlags(session, {type, id});
 }
 
-const HAS_NEWER_OBJECTS =
-  "EXISTS (SELECT 1 FROM unreadableSyncObjects WHERE errorCode = 'newerVersion')";
+const HAS_UNREADABLE_OBJECTS = 'EXISTS (SELECT 1 FROM unreadableSyncObjects)';
 
 /**
  * Notes that the cloud no longer holds `keys`. Their states are queued for upload
- * again, except while a newer release's objects may be what superseded them.
+ * again, except while an unreadable object may be what superseded them: its
+ * writer would delete them again after each upload.
  */
 export async function deleteSyncObjects(session, keys) {
   for (const key of keys) {
     await deleteUnreadableObject(session, key);
     const record = await session.getRow(
       `DELETE FROM syncObjects WHERE key = ?
-       RETURNING recordType AS type, recordId AS id, ${HAS_NEWER_OBJECTS} AS isDeferred`,
+       RETURNING recordType AS type, recordId AS id, ${HAS_UNREADABLE_OBJECTS} AS isDeferred`,
       [key],
     );
     if (record && !record.isDeferred) {
@@ -44,11 +43,11 @@ export async function deleteSyncObjects(session, keys) {
   }
 }
 
-/** Queues the uploads that `deleteSyncObjects` deferred, once no newer object remains. */
-export function queueDeferredUploads(session) {
+/** Queues the uploads that `deleteSyncObjects` deferred, once no unreadable object remains. */
+function queueDeferredUploads(session) {
   return session.execute(
     `UPDATE syncRecords SET isUploaded = 0
-     WHERE isUploaded = 1 AND NOT ${HAS_NEWER_OBJECTS}
+     WHERE NOT ${HAS_UNREADABLE_OBJECTS} AND isUploaded = 1
        AND stateId NOT IN (SELECT stateId FROM syncObjects)`,
   );
 }
@@ -76,16 +75,21 @@ export function upsertUnreadableObject(session, {key, errorCode, bytes}) {
   );
 }
 
-function deleteUnreadableObject(session, key) {
-  return session.execute('DELETE FROM unreadableSyncObjects WHERE key = ?', [
-    key,
-  ]);
+async function deleteUnreadableObject(session, key) {
+  const deletedRow = await session.getRow(
+    'DELETE FROM unreadableSyncObjects WHERE key = ? RETURNING key',
+    [key],
+  );
+  if (deletedRow) {
+    await queueDeferredUploads(session);
+  }
 }
 
-/** Returns the keys of the objects that a newer release wrote. */
-export async function listNewerObjectKeys(session) {
+/** `errorCode` is 'newerVersion' or 'corrupt'. */
+export async function listUnreadableKeys(session, errorCode) {
   const rows = await session.execute(
-    "SELECT key FROM unreadableSyncObjects WHERE errorCode = 'newerVersion'",
+    'SELECT key FROM unreadableSyncObjects WHERE errorCode = ?',
+    [errorCode],
   );
   return rows.map(row => row.key);
 }

@@ -123,6 +123,20 @@ test('asks for an update when another device has a newer format', async ({
   ).toBeVisible();
 });
 
+test('reports a damaged object, and repairs the cloud on request', async ({
+  page,
+}) => {
+  await openApp(page);
+  await runStandInAction(page, 'sync.writeDamaged');
+  await turnSyncOn(page, 'Not up to date');
+  await expect(page.getByText('in iCloud is damaged')).toBeVisible();
+
+  await getSyncAction(page, 'Repair').click();
+  await getButton(page, 'Replace damaged copies').click();
+
+  await expectStatus(page, 'Up to date');
+});
+
 test('shows another device’s edit in the open editor', async ({page}) => {
   await openSyncedPage(page);
   await runStandInAction(page, 'sync.editPage');
