@@ -12,7 +12,6 @@ const JOURNAL_TABLES = [
   'entries',
   'pages',
   'pageVersions',
-  'searchTexts',
 ];
 
 export const createArchive = database => collectOutput(writeBackup, {database});
@@ -40,5 +39,12 @@ export async function readJournal(database) {
   for (const table of JOURNAL_TABLES) {
     journal[table] = await readTable(database, table);
   }
+  // The low bits of `sortKey` follow the order of writes, which a restore changes.
+  journal.searchTexts = await database.read(session =>
+    session.execute(
+      `SELECT entryId, pageId, foldedText, sortKey >> 32 AS julianDay
+       FROM searchTexts ORDER BY 1, 2`,
+    ),
+  );
   return journal;
 }

@@ -11,7 +11,8 @@ import {createSqliteDriver} from '../support/sqlite_driver';
 import {inspectArchive, readJournal, restoreArchive} from './backups';
 import {openJournal, PROMPT} from './journal';
 
-const DATABASE_PATH = path.join(__dirname, '../fixtures/journal_v1.sqlite');
+const getDatabasePath = version =>
+  path.join(__dirname, `../fixtures/journal_v${version}.sqlite`);
 const ARCHIVE = new Uint8Array(
   fs.readFileSync(path.join(__dirname, '../fixtures/backup_v1.zip')),
 );
@@ -24,9 +25,9 @@ beforeEach(() => {
 
 afterEach(() => fs.rmSync(directory, {recursive: true}));
 
-async function openDatabaseFixture() {
+async function openDatabaseFixture(version) {
   const copyPath = path.join(directory, 'journal.sqlite');
-  fs.copyFileSync(DATABASE_PATH, copyPath);
+  fs.copyFileSync(getDatabasePath(version), copyPath);
   return (await openJournal({driver: createSqliteDriver(copyPath)})).database;
 }
 
@@ -42,11 +43,11 @@ function describePage({typedText, strokesBlob, thumbnail}) {
 }
 
 test('the version 1 database is migrated to the latest schema', async () => {
-  const original = new Database(DATABASE_PATH, {readonly: true});
+  const original = new Database(getDatabasePath(1), {readonly: true});
   const originalVersion = original.pragma('user_version', {simple: true});
   original.close();
 
-  const database = await openDatabaseFixture();
+  const database = await openDatabaseFixture(1);
 
   expect(originalVersion).toBe(1);
   expect(
@@ -55,9 +56,10 @@ test('the version 1 database is migrated to the latest schema', async () => {
 });
 
 test.each([
-  ['database', openDatabaseFixture],
-  ['archive', restoreArchiveFixture],
-])('the version 1 %s opens whole', async (_, openFixture) => {
+  ['version 1 database', () => openDatabaseFixture(1)],
+  ['version 3 database', () => openDatabaseFixture(3)],
+  ['version 1 archive', restoreArchiveFixture],
+])('the %s opens whole', async (_, openFixture) => {
   const journal = await readJournal(await openFixture());
 
   expect(journal.folders).toMatchObject([{name: 'Walks'}]);
@@ -78,6 +80,14 @@ test.each([
   expect(journal.pageVersions.map(describePage)).toEqual([
     '768: A deleted page',
   ]);
+});
+
+test('the version 1 database has the search texts that a restore writes', async () => {
+  const migrated = await readJournal(await openDatabaseFixture(1));
+  const restored = await readJournal(await restoreArchiveFixture());
+
+  expect(migrated.searchTexts).not.toHaveLength(0);
+  expect(migrated.searchTexts).toEqual(restored.searchTexts);
 });
 
 test('the version 1 archive holds its settings', async () => {

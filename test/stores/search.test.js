@@ -1,4 +1,5 @@
 import {writeSampleJournal} from '../../dev/sample_journal/write_journal';
+import {updateEntry} from '../../src/database/operations/entry_operations';
 import {getPageSize} from '../../src/ink/page_layout';
 import {UNFILED} from '../../src/utils/collections';
 import {addCalendarDays} from '../../src/utils/dates';
@@ -14,6 +15,14 @@ beforeEach(async () => {
 
 async function findPageIds(query, filters) {
   await search.updateCriteria({query, ...filters});
+  return search.results.map(result => result.page.id);
+}
+
+async function findAllPageIds(query) {
+  await findPageIds(query);
+  while (search.hasMore) {
+    await search.loadMore();
+  }
   return search.results.map(result => result.page.id);
 }
 
@@ -165,10 +174,7 @@ test.each([
     ),
   );
 
-  await findPageIds(query);
-  while (search.hasMore) {
-    await search.loadMore();
-  }
+  await findAllPageIds(query);
 
   const textMatches = search.results.filter(({page}) =>
     `${page.typedText}${page.recognisedText ?? ''}`
@@ -191,10 +197,35 @@ test('finds every page of a word that is common only in old entries', async () =
     expectedPageIds.unshift(...(isOld ? pageIds : []));
   }
 
-  await findPageIds('lighthouse');
-  while (search.hasMore) {
-    await search.loadMore();
+  expect(await findAllPageIds('lighthouse')).toEqual(expectedPageIds);
+});
+
+test('an entry moved to a later date leads the first batch', async () => {
+  const moved = await journal.addEntry({
+    date: '2020-01-01',
+    pages: [{typedText: 'river'}, {typedText: 'river'}],
+  });
+  for (let index = 0; index <= search.batchSize; index += 1) {
+    await addTypedEntry('river', {date: addCalendarDays('2021-01-01', index)});
   }
 
-  expect(search.results.map(({page}) => page.id)).toEqual(expectedPageIds);
+  await journal.database.write(session =>
+    updateEntry(session, moved.id, {date: '2022-01-01'}),
+  );
+
+  expect((await findPageIds('river')).slice(0, 2)).toEqual(moved.pageIds);
+});
+
+test('entries of one date keep the Library’s order across batches after an edit', async () => {
+  const entries = [];
+  for (let index = 0; index < 20; index += 1) {
+    entries.push(await addTypedEntry('river'));
+  }
+  await journal.editPage(entries[0].pageIds[0], {typedText: 'a river'});
+
+  await findAllPageIds('river');
+
+  expect(search.results.map(({entry}) => entry.id)).toEqual(
+    journal.library.entries.map(entry => entry.id),
+  );
 });

@@ -1,3 +1,4 @@
+import {formatLastKey} from '../repositories/search_text_repository';
 import {
   combineFilters,
   createCollectionFilter,
@@ -9,73 +10,49 @@ import {
 
 const TEXT_MATCHES = "foldedText LIKE ? ESCAPE '\\'";
 const DATE_ORDER = formatDescendingOrder(DATE_SORT_COLUMNS);
-const LISTED_ENTRY_IDS = 'SELECT value AS entryId FROM json_each(?)';
-const MANY_MATCHES = 300;
-const PROBED_ENTRY_COUNT = 800;
 
 function createLikePattern(foldedQuery) {
   return `%${foldedQuery.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-/** Scans the texts in storage order, up to MANY_MATCHES. `entryIds` is JSON. */
-function scanFirstMatches(session, pattern) {
-  return session.getRow(
-    `SELECT count(*) AS matchCount, max(rowid) AS lastRowId,
-       json_group_array(DISTINCT entryId) AS entryIds
-     FROM (SELECT rowid, entryId FROM searchTexts WHERE ${TEXT_MATCHES}
-           ORDER BY rowid LIMIT ?)`,
-    [pattern, MANY_MATCHES],
-  );
-}
-
 /**
- * A rare pattern takes one scan of the texts. A common one pauses that scan and
- * fills its batch from the newest entries, which spares sorting most of the
- * journal. If it is common in older entries alone, the scan resumes.
+ * The texts are scanned from the newest date until `limit` entries match. They
+ * are unordered within a date, so the entries of those dates are then sorted.
  */
-async function listMatchingEntries(session, pattern, options) {
+function listMatchingEntries(session, pattern, options) {
   const {collectionId, kind, lastEntry, limit} = options;
-  const filter = combineFilters([
+  const entryFilter = combineFilters([
     createCollectionFilter(collectionId),
     kind && createFilter('kind = ?', kind),
     lastEntry && createKeysetFilter(DATE_SORT_COLUMNS, lastEntry),
   ]);
-
-  // `matchesSql` selects `entryId`. CROSS JOIN makes SQLite start from it.
-  const sortMatches = (matchesSql, parameters) =>
-    session.execute(
-      `SELECT entries.id, kind, date, createdAt, title,
-         (SELECT name FROM folders WHERE id = folderId) AS folderName,
-         (SELECT text FROM prompts WHERE id = promptId) AS promptText
-       FROM (${matchesSql}) CROSS JOIN entries ON entries.id = entryId
-       WHERE ${filter.sql} ORDER BY ${DATE_ORDER} LIMIT ?`,
-      [...parameters, ...filter.parameters, limit],
-    );
-
-  const {matchCount, lastRowId, entryIds} = await scanFirstMatches(
-    session,
-    pattern,
-  );
-  if (matchCount < MANY_MATCHES) {
-    return sortMatches(LISTED_ENTRY_IDS, [entryIds]);
-  }
-  const newestEntries = await sortMatches(
-    `SELECT id AS entryId
-     FROM (SELECT id, date, createdAt FROM entries WHERE ${filter.sql}
-           ORDER BY ${DATE_ORDER} LIMIT ${PROBED_ENTRY_COUNT}) AS entries
-     WHERE EXISTS (SELECT 1 FROM searchTexts
-                   WHERE searchTexts.entryId = entries.id AND ${TEXT_MATCHES})
+  const scanFilter = combineFilters([
+    lastEntry &&
+      createFilter(`sortKey <= ${formatLastKey('?')}`, lastEntry.date),
+    createFilter(TEXT_MATCHES, pattern),
+    entryFilter,
+  ]);
+  // CROSS JOIN makes SQLite start from the texts.
+  return session.execute(
+    `SELECT id, kind, date, createdAt, title,
+       (SELECT name FROM folders WHERE id = folderId) AS folderName,
+       (SELECT text FROM prompts WHERE id = promptId) AS promptText
+     FROM entries
+     WHERE date IN (SELECT date FROM (
+         SELECT DISTINCT entryId, date
+         FROM searchTexts CROSS JOIN entries ON entries.id = entryId
+         WHERE ${scanFilter.sql} ORDER BY sortKey DESC LIMIT ?))
+       AND ${entryFilter.sql}
+       AND EXISTS (SELECT 1 FROM searchTexts
+                   WHERE entryId = entries.id AND ${TEXT_MATCHES})
      ORDER BY ${DATE_ORDER} LIMIT ?`,
-    [...filter.parameters, pattern, limit],
-  );
-  if (newestEntries.length === limit) {
-    return newestEntries;
-  }
-  // NOT INDEXED keeps UNION from reading the texts out of storage order.
-  return sortMatches(
-    `${LISTED_ENTRY_IDS} UNION
-     SELECT entryId FROM searchTexts NOT INDEXED WHERE rowid > ? AND ${TEXT_MATCHES}`,
-    [entryIds, lastRowId, pattern],
+    [
+      ...scanFilter.parameters,
+      limit,
+      ...entryFilter.parameters,
+      pattern,
+      limit,
+    ],
   );
 }
 

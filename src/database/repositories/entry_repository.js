@@ -1,7 +1,10 @@
 import {parseFieldTimes, serialiseFieldTimes} from '../field_times';
 import {upsertRow} from '../upsert_row';
 import {getPrompt} from './prompt_repository';
-import {replaceSearchText} from './search_text_repository';
+import {
+  replaceSearchText,
+  updateSearchTextKeys,
+} from './search_text_repository';
 
 const COLUMNS = [
   'id',
@@ -42,6 +45,7 @@ export async function listEntryIdsTrashedBy(session, latestTime) {
 /** Writes `entry` and its search text. The prompt of a response must be stored first. */
 export async function upsertEntry(session, entry) {
   await upsertRow(session, 'entries', COLUMNS, serialiseFieldTimes(entry));
+  await updateSearchTextKeys(session, entry.id);
   const prompt = entry.promptId && (await getPrompt(session, entry.promptId));
   await replaceSearchText(session, {
     entryId: entry.id,
