@@ -4,9 +4,9 @@ import {NativeModules} from 'react-native';
 import {CodedError} from '../utils/coded_error';
 
 /**
- * @typedef {'notAuthenticated' | 'quotaExceeded' | 'changeTokenExpired' |
- *   'zoneNotFound' | 'userDeletedZone' | 'rateLimited' | 'limitExceeded' |
- *   'network' | 'unknown'} CloudKitErrorCode
+ * @typedef {'notAuthenticated' | 'accountRestricted' | 'quotaExceeded' |
+ *   'changeTokenExpired' | 'zoneNotFound' | 'userDeletedZone' | 'rateLimited' |
+ *   'limitExceeded' | 'network' | 'unknown'} CloudKitErrorCode
  *   'limitExceeded' asks for a smaller batch. 'userDeletedZone' means that the
  *   user removed the app's data in iCloud settings.
  * @typedef {Error & {code: CloudKitErrorCode, retryAfterMs: number | null}} CloudKitError

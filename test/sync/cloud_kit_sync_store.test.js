@@ -32,6 +32,14 @@ test.each([
   await expect(store.connect()).rejects.toMatchObject({code});
 });
 
+test('reports a managed account that refuses a save as unavailable', async () => {
+  await store.listChanges(null);
+  service.recordError = {code: 'accountRestricted'};
+  await expect(
+    store.saveObjects([{name: 'a', bytes: Uint8Array.of(1)}]),
+  ).rejects.toMatchObject({code: 'unavailable'});
+});
+
 test('splits a batch that CloudKit finds too large', async () => {
   await store.listChanges(null);
   service.maxBatchSize = 2;

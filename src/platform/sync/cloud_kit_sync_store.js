@@ -3,6 +3,7 @@ import {cloudKit} from '../cloud_kit';
 
 const ERROR_CODES = {
   notAuthenticated: 'signedOut',
+  accountRestricted: 'unavailable',
   changeTokenExpired: 'cursorExpired',
   zoneNotFound: 'cursorExpired',
   userDeletedZone: 'storeErased',
