@@ -1,9 +1,11 @@
+import {Platform} from 'react-native';
 import Share from 'react-native-share';
 
 export const share = {
   /**
-   * Android resolves when a target is chosen, before the target has read the
-   * file, so the file must outlive a call that was not cancelled.
+   * The file must outlive a call that was not cancelled, since its target may
+   * read it later. On Android, `success` is also false for a target that took
+   * the file but set no activity result, so no call counts as cancelled there.
    */
   async shareFile({uri, mimeType}) {
     const {success} = await Share.open({
@@ -11,6 +13,6 @@ export const share = {
       type: mimeType,
       failOnCancel: false,
     });
-    return {isCancelled: !success};
+    return {isCancelled: Platform.OS === 'ios' && !success};
   },
 };

@@ -2,14 +2,16 @@ import {loadPlatform} from './support/load_platform';
 
 const FILE = {uri: 'file:///cache/Journal.pdf', mimeType: 'application/pdf'};
 
-function loadShare(success) {
+function loadShare(os, success) {
   const open = jest.fn(async () => ({success}));
-  loadPlatform('ios', {RNShare: {open, getConstants: () => ({})}});
+  loadPlatform(os, {
+    RNShare: {open, isBase64File: async () => false, getConstants: () => ({})},
+  });
   return {open, ...require('../../src/platform/share')};
 }
 
 test('hands the file and its type to the share sheet', async () => {
-  const {open, share} = loadShare(true);
+  const {open, share} = loadShare('ios', true);
 
   await share.shareFile(FILE);
 
@@ -19,8 +21,15 @@ test('hands the file and its type to the share sheet', async () => {
 });
 
 test.each([
-  {success: true, isCancelled: false},
-  {success: false, isCancelled: true},
-])('maps success $success to $isCancelled', async ({success, isCancelled}) => {
-  expect(await loadShare(success).share.shareFile(FILE)).toEqual({isCancelled});
-});
+  {os: 'ios', success: true, isCancelled: false},
+  {os: 'ios', success: false, isCancelled: true},
+  {os: 'android', success: true, isCancelled: false},
+  {os: 'android', success: false, isCancelled: false},
+])(
+  '$os maps success $success to isCancelled $isCancelled',
+  async ({os, success, isCancelled}) => {
+    const {share} = loadShare(os, success);
+
+    expect(await share.shareFile(FILE)).toEqual({isCancelled});
+  },
+);
