@@ -12,7 +12,7 @@ import {listMatches, readSource, readSources} from './support/sources';
 const KOTLIN_DIRECTORY =
   'native/android/src/main/java/app/dayleaf/nativemodules';
 const IOS_ONLY = /^Dayleaf(CloudKit|StoreKit)\./;
-const ANDROID_ONLY = /^Dayleaf(DriveAuthorization|PlayBilling)\./;
+const ANDROID_ONLY = /^Dayleaf(DriveAuthorization|HeadlessTask|PlayBilling)\./;
 
 const readKotlin = name => readSource(`${KOTLIN_DIRECTORY}/${name}.kt`);
 const readSwift = name => readSource(`native/ios/${name}.swift`);

@@ -1,6 +1,7 @@
 import GoogleDriveApi from '../../api/GoogleDriveApi';
 import {CodedError} from '../../utils/coded_error';
 import {waitForAll} from '../../utils/wait_for_all';
+import {keepTimersRunning} from '../background_timers';
 import {driveAuthorization} from '../drive_authorization';
 
 const REJECTED_PAGE_TOKEN_STATUSES = [400, 404, 410];
@@ -25,6 +26,8 @@ export function createDriveSyncStore({baseUrl} = {}) {
 
   /** Play services caches the token; its account is requested once for each. */
   async function connect({interactive = false} = {}) {
+    // Each run begins here, and one begins as the app enters the background.
+    keepTimersRunning();
     const accessToken = await driveAuthorization.getAccessToken({interactive});
     if (accessToken === null) {
       throw new CodedError('signedOut', 'Drive access is not authorised');

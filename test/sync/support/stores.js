@@ -37,6 +37,7 @@ export async function setUpDriveStore() {
     },
   };
   NativeModules.DayleafDriveAuthorization = authorization;
+  NativeModules.DayleafHeadlessTask = {startTask() {}};
 
   /** Expires the cached token. Play services then issues one for `accountId`. */
   function expireToken(accountId) {
