@@ -1,7 +1,7 @@
 import {useColorScheme} from 'react-native';
 
 // Stand-ins for system controls sit outside the app's theme, as the real ones do.
-export const SYSTEM_COLOURS = {
+const SYSTEM_COLOURS = {
   light: {
     surface: '#FFFFFF',
     inset: '#F0EBE0',

@@ -6,7 +6,7 @@ import {PROMPT_COUNTS, storyAttributionSchema} from '../utils/prompt_sources';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-export const REQUEST_TIMEOUT_MS = 10000;
+const REQUEST_TIMEOUT_MS = 10000;
 
 // These replace the system's defaults, which name its version and languages.
 const CONSTANT_HEADERS = {'User-Agent': 'Dayleaf', 'Accept-Language': 'en'};

@@ -1,4 +1,5 @@
 import {CodedError} from '../utils/coded_error';
+import {yieldToEventLoop} from '../utils/yield_to_event_loop';
 
 const TIME_SLICE_MS = 50;
 
@@ -21,7 +22,7 @@ export function createJob(onProgress = () => {}) {
       progress = fraction;
       if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
         onProgress(progress);
-        await new Promise(resolve => setTimeout(resolve, 0));
+        await yieldToEventLoop();
         sliceStartTime = performance.now();
       }
       if (isCancelled) {

@@ -1,4 +1,5 @@
 import {listExportEntries} from '../database/queries/export_queries';
+import {repairPage} from '../database/records/record_repair';
 import {
   getPage,
   listPageHeaders,
@@ -27,7 +28,7 @@ export async function visitPages({database, scope, job}, visit) {
       if (page) {
         number += 1;
         visitedCount += 1;
-        await visit({entry, page, number});
+        await visit({entry, page: repairPage(page), number});
       }
     }
   }

@@ -1,4 +1,5 @@
-import {getCentreline} from '../ink/centreline';
+import {doBoundsOverlap} from '../ink/bounds';
+import {getStrokeBounds} from '../ink/centreline';
 import {isStrokeHit} from '../ink/hit_test';
 import {getStrokePoints} from '../ink/stroke';
 
@@ -6,20 +7,9 @@ const WRITING_TOOLS = ['pen', 'pencil'];
 const MIN_COVERED_FRACTION = 0.7;
 const COVERAGE_SAMPLE_COUNT = 12;
 
-function doBoundsOverlap(firstStroke, secondStroke) {
-  const first = getCentreline(firstStroke).bounds;
-  const second = getCentreline(secondStroke).bounds;
-  return (
-    first.left <= second.right &&
-    second.left <= first.right &&
-    first.top <= second.bottom &&
-    second.top <= first.bottom
-  );
-}
-
 function isStrokeCovered(stroke, whiteInkStrokes) {
   const covers = whiteInkStrokes.filter(cover =>
-    doBoundsOverlap(stroke, cover),
+    doBoundsOverlap(getStrokeBounds(stroke), getStrokeBounds(cover)),
   );
   if (covers.length === 0) {
     return false;

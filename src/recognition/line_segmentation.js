@@ -1,5 +1,6 @@
 // Groups strokes into lines of text by their positions alone, because writing
 // need not follow the ruling. Thresholds are multiples of the page's letter height.
+import {uniteBounds} from '../ink/bounds';
 import {getStrokePoints} from '../ink/stroke';
 import {selectLegibleStrokes} from './legible_strokes';
 
@@ -16,22 +17,6 @@ const MAX_MARK_DISTANCE = 2;
 // How far each letter moves its line's centre, which lets a line slope.
 const CENTRE_SMOOTHING = 0.3;
 const STROKE_INTERVAL_MS = 100;
-
-function getBounds(boxes) {
-  const bounds = {
-    left: Infinity,
-    top: Infinity,
-    right: -Infinity,
-    bottom: -Infinity,
-  };
-  for (const {left, top, right, bottom} of boxes) {
-    bounds.left = Math.min(bounds.left, left);
-    bounds.top = Math.min(bounds.top, top);
-    bounds.right = Math.max(bounds.right, right);
-    bounds.bottom = Math.max(bounds.bottom, bottom);
-  }
-  return bounds;
-}
 
 function measureStroke(stroke, index) {
   const points = getStrokePoints(stroke);
@@ -113,7 +98,7 @@ function attachMarks(lines, marks, letterHeight) {
   const candidates = lines.map(line => ({
     line,
     letters: [...line],
-    bounds: getBounds(line),
+    bounds: line.reduce(uniteBounds),
   }));
   const strayMarks = [];
   for (const mark of marks) {
@@ -174,7 +159,7 @@ function sortLines(lines, letterHeight) {
 
 /** Strokes keep their writing order, and time increases across them. */
 function createRecognizerLine(shapes) {
-  const {left, top, right, bottom} = getBounds(shapes);
+  const {left, top, right, bottom} = shapes.reduce(uniteBounds);
   let startTime = 0;
   const strokes = [...shapes]
     .sort((a, b) => a.index - b.index)

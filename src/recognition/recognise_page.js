@@ -1,8 +1,6 @@
 import {decodeStrokes} from '../ink/codec';
+import {yieldToEventLoop} from '../utils/yield_to_event_loop';
 import {segmentLines} from './line_segmentation';
-
-/** Lets pending input events run between the steps that take milliseconds. */
-const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve));
 
 /** Returns the text of the handwriting in `strokesBlob`, with a line break between lines. */
 export async function recognisePage(recognizer, strokesBlob) {

@@ -56,7 +56,9 @@ export const Lock = types
           backgroundTime = Date.now();
           self.isLocked ||= exemptionCount === 0;
         } else if (appState === 'active' && backgroundTime !== null) {
-          self.isLocked ||= Date.now() - backgroundTime > MAX_EXEMPT_ABSENCE_MS;
+          // Absolute, so that setting the clock back does not shorten the absence.
+          const absenceMs = Math.abs(Date.now() - backgroundTime);
+          self.isLocked ||= absenceMs > MAX_EXEMPT_ABSENCE_MS;
           backgroundTime = null;
           self.unlock();
         }
@@ -80,7 +82,7 @@ export const Lock = types
         if (self.isAuthenticating) {
           return;
         }
-        const {notices} = getRoot(self);
+        const {lifecycle, notices} = getRoot(self);
         const outcome = yield* authenticate(
           isEnabled ? 'Turn on the app lock' : 'Turn off the app lock',
         );
@@ -89,6 +91,8 @@ export const Lock = types
           return;
         }
         if (outcome !== 'success' && outcome !== 'unavailable') {
+          // Leaving the app cancels the prompt, while changes of state are ignored.
+          self.handleAppState(lifecycle.appState);
           return;
         }
         try {

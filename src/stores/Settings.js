@@ -4,6 +4,7 @@ import {PAPER_COLOUR} from '../ink/tools';
 import {
   MAX_CUSTOM_COLOURS,
   parseSettings,
+  selectSharedSettings,
   SHARED_FIELDS,
 } from '../utils/settings_schema';
 import {readStoredJson} from '../utils/stored_json';
@@ -35,11 +36,8 @@ export const Settings = types
       return self.customColours.length < MAX_CUSTOM_COLOURS;
     },
 
-    /** What sync and backups carry: the shared fields and their `fieldTimes`. */
     get sharedSnapshot() {
-      return Object.fromEntries(
-        [...SHARED_FIELDS, 'fieldTimes'].map(field => [field, self[field]]),
-      );
+      return selectSharedSettings(self);
     },
 
     /** Returns `{tool, colour, width}`, as a new stroke of `tool` takes them. */

@@ -5,6 +5,7 @@ import {
   upsertSyncObject,
   upsertUnreadableObject,
 } from '../database/repositories/sync_object_repository';
+import {isDecodingError} from '../utils/coded_error';
 import {mergeObject} from './merge_object';
 import {writeAfterStamping} from './stamp_changes';
 import {decodeSyncObject} from './sync_object';
@@ -17,7 +18,7 @@ async function applyObject(session, {key, bytes}, actorId) {
     object = decodeSyncObject(bytes);
     await protectStoredPage(session, object.records[0], actorId);
   } catch (error) {
-    if (error.code !== 'corrupt' && error.code !== 'newerVersion') {
+    if (!isDecodingError(error)) {
       throw error;
     }
     await upsertUnreadableObject(session, {key, errorCode: error.code, bytes});

@@ -1,6 +1,6 @@
 // Reads and writes sync records: a header in `syncRecords`, and a value in the
 // journal's own table.
-import {hasSameContent} from '../database/records/record_merge';
+import {areBytesEqual} from '../database/records/record_merge';
 import {
   advanceEntryTime,
   getEntry,
@@ -34,8 +34,7 @@ import {getStateId, getUploadPhase} from './sync_record';
 
 async function writePage(session, page, storedPage) {
   const hasSameInk =
-    storedPage &&
-    hasSameContent({...storedPage, typedText: page.typedText}, page);
+    storedPage && areBytesEqual(storedPage.strokesBlob, page.strokesBlob);
   const recognisedText = hasSameInk ? storedPage.recognisedText : null;
   await upsertPage(session, {...page, recognisedText});
   await advanceEntryTime(session, page.entryId, page.updatedAt);

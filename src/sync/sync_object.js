@@ -12,18 +12,15 @@ import {
   pageVersionSchema,
   promptSchema,
 } from '../database/records/record_schemas';
-import {parseSettings, SHARED_FIELDS} from '../utils/settings_schema';
+import {parseSettings, selectSharedSettings} from '../utils/settings_schema';
 
 export const SETTINGS_ID = 'settings';
 
 const clockSchema = z.record(z.string(), z.int().positive());
 
-const sharedSettingsSchema = z.looseObject({}).transform(value => {
-  const settings = parseSettings(value);
-  return Object.fromEntries(
-    [...SHARED_FIELDS, 'fieldTimes'].map(field => [field, settings[field]]),
-  );
-});
+const sharedSettingsSchema = z
+  .looseObject({})
+  .transform(value => selectSharedSettings(parseSettings(value)));
 
 /** Recognised handwriting never leaves the device that recognised it. */
 function omitRecognisedText(schema) {

@@ -6,3 +6,8 @@ export class CodedError extends Error {
     this.code = code;
   }
 }
+
+/** Whether a decoder refused its bytes as damaged, or as a newer release's. */
+export function isDecodingError({code}) {
+  return code === 'corrupt' || code === 'newerVersion';
+}

@@ -2,6 +2,7 @@
 // timestamp is a number of milliseconds since the Unix epoch.
 import {addDays} from 'date-fns/addDays';
 import {format} from 'date-fns/format';
+import {isValid} from 'date-fns/isValid';
 import {parseISO} from 'date-fns/parseISO';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
@@ -20,9 +21,10 @@ export function addCalendarDays(calendarDate, dayCount) {
   return toCalendarDate(addDays(parseCalendarDate(calendarDate), dayCount));
 }
 
-/** Formats `calendarDate` with a date-fns `pattern`. */
+/** Formats `calendarDate` with a date-fns `pattern`. A damaged one must not crash its list. */
 export function formatCalendarDate(calendarDate, pattern) {
-  return format(parseCalendarDate(calendarDate), pattern);
+  const date = parseCalendarDate(calendarDate);
+  return isValid(date) ? format(date, pattern) : 'Unknown date';
 }
 
 function appendYear(pattern, calendarDate, today) {

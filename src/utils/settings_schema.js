@@ -73,3 +73,10 @@ const settingsSchema = createTolerantObject({
 export function parseSettings(value) {
   return settingsSchema.parse(value);
 }
+
+/** Returns what sync and backups carry: the shared fields and their `fieldTimes`. */
+export function selectSharedSettings(settings) {
+  return Object.fromEntries(
+    [...SHARED_FIELDS, 'fieldTimes'].map(field => [field, settings[field]]),
+  );
+}

@@ -1,5 +1,5 @@
 import {strToU8, zipSync} from 'fflate';
-import {getButton} from './editor/support';
+import {executeSql, getButton} from './editor/support';
 import {expect, openApp, reloadApp, setStandInState, test} from './support';
 import {
   BACKUP_FIXTURE,
@@ -37,6 +37,19 @@ test('a backup carries the journal to another device', async ({
   expect(backup.fileName).toMatch(/^Dayleaf \d{4}-\d\d-\d\d Backup\.zip$/);
   expect(await exportText(otherDevice)).toBe(await exportText(page));
   await otherDevice.close();
+});
+
+test('a backup says what it could not read', async ({page}) => {
+  await openApp(page, {journal: 'week'});
+  await page.getByTestId('entry-cell').first().waitFor();
+  await executeSql(page, 'UPDATE pages SET lineSpacing = -1 WHERE rowid = 1');
+  await tapSettingsRow(page, 'Back up');
+
+  await shareFile(page, 'Create backup');
+
+  await expect(
+    page.getByText('Couldn’t be read in full: line spacing'),
+  ).toBeVisible();
 });
 
 test('shows what a backup holds before it changes anything', async ({page}) => {

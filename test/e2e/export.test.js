@@ -50,8 +50,7 @@ test('Cancel stops a long export and leaves no file', async ({page}) => {
   const resumeExports = await stallExports(page, {afterCallCount: 30});
   await tapSettingsRow(page, 'Export all');
   await getButton(page, 'PDF').click();
-  await page.getByText(/^[1-9]\d%$/).waitFor();
-  expect(await listTemporaryFiles(page)).toHaveLength(1);
+  await expect.poll(() => listTemporaryFiles(page)).toHaveLength(1);
 
   await getButton(page, 'Cancel').click();
   await resumeExports();

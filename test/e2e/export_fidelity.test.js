@@ -52,17 +52,20 @@ function readScreenLines(page) {
   });
 }
 
-/** Exports the open page, and lists the blocks that differ from the screen. */
-async function findDifferences(page) {
+/** Exports the open page, and expects the screen to settle on the same image. */
+async function expectPdfToMatchScreen(page) {
+  const pdf = renderPage(await exportPdf(page), {...PAGE_SIZE, scale: SCALE});
   // This window shows a page at its own size, with no control over it.
   await page.setViewportSize({width: 820, height: 1400});
-  const paper = page.getByTestId('editor-page');
-  await expect
-    .poll(async () => (await paper.boundingBox()).width)
-    .toBe(PAGE_SIZE.width);
-  const screen = PNG.sync.read(await paper.screenshot());
-  const pdf = renderPage(await exportPdf(page), {...PAGE_SIZE, scale: SCALE});
-  return findDifferentBlocks(pdf, screen, {area: COMPARED_AREA, scale: SCALE});
+  await expect(async () => {
+    const screen = PNG.sync.read(
+      await page.getByTestId('editor-page').screenshot(),
+    );
+    expect(screen.width).toBe(PAGE_SIZE.width * SCALE);
+    expect(
+      findDifferentBlocks(pdf, screen, {area: COMPARED_AREA, scale: SCALE}),
+    ).toEqual([]);
+  }).toPass({timeout: 45000});
 }
 
 test('every tool looks as it does on the screen', async ({page}) => {
@@ -86,7 +89,7 @@ test('every tool looks as it does on the screen', async ({page}) => {
     ],
   });
 
-  expect(await findDifferences(page)).toEqual([]);
+  await expectPdfToMatchScreen(page);
 });
 
 test('typed text in any script looks as it does on the screen', async ({
@@ -99,7 +102,7 @@ test('typed text in any script looks as it does on the screen', async ({
     )}\n\nПривет 日本語 مرحبا 😀\nمرحبا بالعالم Dayleaf!`,
   });
 
-  expect(await findDifferences(page)).toEqual([]);
+  await expectPdfToMatchScreen(page);
 });
 
 for (const [width, height, lineSpacing] of [

@@ -1,4 +1,5 @@
 import {createDeferred} from '../support/deferred';
+import {getButton} from './editor/support';
 import {
   createLine,
   drawStroke,
@@ -178,11 +179,10 @@ test('the date picker runs from the first date to today', async ({page}) => {
   await openApp(page);
   await openTab(page, 'Guided');
   await pressButton(page, 'Choose a day');
-  const getButton = name => page.getByRole('button', {name, exact: true});
-  await expect(getButton('Previous month')).toBeDisabled();
-  await expect(getButton('1 January 2026')).toBeEnabled();
-  await expect(getButton('20 January 2026')).toBeEnabled();
-  await expect(getButton('21 January 2026')).toBeDisabled();
+  await expect(getButton(page, 'Previous month')).toBeDisabled();
+  await expect(getButton(page, '1 January 2026')).toBeEnabled();
+  await expect(getButton(page, '20 January 2026')).toBeEnabled();
+  await expect(getButton(page, '21 January 2026')).toBeDisabled();
 });
 
 test('looking at a prompt does not answer it', async ({page}) => {

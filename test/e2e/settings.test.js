@@ -7,19 +7,18 @@ import {
   setStandInState,
   test,
 } from './support';
-
-const openSettings = page => page.getByRole('tab', {name: 'Settings'}).click();
+import {openTab} from './support/prompts';
 
 test.beforeEach(async ({page}) => {
   await openApp(page, {size: 'phone'});
-  await openSettings(page);
+  await openTab(page, 'Settings');
 });
 
 test('the page colour is kept after a restart', async ({page}) => {
   await page.getByRole('radio', {name: 'Sage'}).click();
 
   await reloadApp(page);
-  await openSettings(page);
+  await openTab(page, 'Settings');
 
   await expect(page.getByRole('radio', {name: 'Sage'})).toBeChecked();
 });

@@ -2,9 +2,12 @@ import {createFolder} from '../../src/database/operations/folder_operations';
 import {deletePage} from '../../src/database/operations/page_operations';
 import {insertPromptSet} from '../../src/database/repositories/prompt_repository';
 import {writeBackup} from '../../src/export/backup/write_backup';
+import {writePdf} from '../../src/export/pdf/write_pdf';
+import {readSheetLines} from '../support/read_pdf';
 import {createArchive, readJournal, restoreArchive} from './backups';
 import {
   addEntry,
+  collectOutput,
   createTestStroke,
   openJournal,
   PROMPT,
@@ -137,4 +140,15 @@ test.each([
   const result = await restoreArchive(database, await createArchive(database));
 
   expect(result.hasChanges).toBe(false);
+});
+
+test.each([
+  "UPDATE entries SET date = '?', title = x'00'",
+  "UPDATE pages SET lineSpacing = 0, width = '?'",
+])('a PDF holds the writing after %s', async sql => {
+  const database = await createDamagedJournal(sql);
+
+  const pdf = await collectOutput(writePdf, {database});
+
+  expect(readSheetLines(pdf)[0]).toContain('kept');
 });

@@ -21,7 +21,7 @@ import {textRenderer} from '../support/text_renderer';
 export const PAGE_SIZE = {width: 768, height: 1024};
 export const SETTINGS = parseSettings({});
 
-export const TEXT_SERVICES = {
+const TEXT_SERVICES = {
   textRenderer,
   fonts: {
     readFont: async name =>

@@ -3,6 +3,7 @@ import {when} from 'mobx';
 import {getEnv} from 'mobx-state-tree';
 import {createRegistry} from '../../dev/panel/registry';
 import {createFiles} from '../../dev/stand_ins/files';
+import {yieldToEventLoop} from '../../src/utils/yield_to_event_loop';
 import {addEntry, createPickedFile} from '../export/journal';
 import {readJournal} from '../export/backups';
 import {launchTestStores} from '../support/launch_test_stores';
@@ -142,7 +143,7 @@ test('waits for the app to be unlocked before sharing', async () => {
 
   const backup = store.backUp();
   await when(() => store.progress === 1);
-  await new Promise(resolve => setTimeout(resolve, 20));
+  await yieldToEventLoop();
   const lockedCallCount = services.share.shareFile.mock.calls.length;
   root.lifecycle.setAppState('active');
   await backup;

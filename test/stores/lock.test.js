@@ -61,6 +61,7 @@ test('returning from the background authenticates', async () => {
 test.each([
   [1, false],
   [6, true],
+  [-60, true],
 ])(
   'after %i minutes in a system screen, isLocked is %s',
   async (minutes, isLocked) => {
@@ -102,6 +103,18 @@ test('the lock cannot be turned off without authentication', async () => {
   await lock.setEnabled(false);
 
   expect(lock.isEnabled).toBe(true);
+});
+
+test('leaving the app during the prompt to turn the lock off engages it', async () => {
+  const {lock, lifecycle, services} = await launchWithLock('success');
+  services.authentication.authenticate = async () => {
+    lifecycle.setAppState('background');
+    return 'cancelled';
+  };
+
+  await lock.setEnabled(false);
+
+  expect(lock.isLocked).toBe(true);
 });
 
 test('the result of a system screen waits for a lock that engaged meanwhile', async () => {

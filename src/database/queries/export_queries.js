@@ -1,5 +1,6 @@
 // A `scope` is `{entryId}`, `{folderId}` or `{}`, which is everything. Only a
 // scope that names its entry reaches into Trash.
+import {repairEntry} from '../records/record_repair';
 import {getEntry} from '../repositories/entry_repository';
 import {getFolder} from '../repositories/folder_repository';
 import {getPrompt} from '../repositories/prompt_repository';
@@ -17,13 +18,15 @@ function getScopeCondition({entryId, folderId}) {
 export async function listExportEntries(session, scope) {
   const [condition, parameters] = getScopeCondition(scope);
   const entries = await session.execute(
-    `SELECT id, kind, date, title, promptId,
+    `SELECT id, kind, date, title, promptId, createdAt,
        (SELECT count(*) FROM pages WHERE entryId = entries.id) AS pageCount
      FROM entries WHERE ${condition} ORDER BY date, createdAt, id`,
     parameters,
   );
   for (const entry of entries) {
-    entry.prompt = entry.promptId && (await getPrompt(session, entry.promptId));
+    const {date, title} = repairEntry(entry);
+    const prompt = entry.promptId && (await getPrompt(session, entry.promptId));
+    Object.assign(entry, {date, title, prompt});
   }
   return entries;
 }

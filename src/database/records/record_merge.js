@@ -49,7 +49,8 @@ export function mergePositions(first, second) {
   return {position, positionUpdatedAt};
 }
 
-function areBytesEqual(first, second) {
+/** Either may be null. */
+export function areBytesEqual(first, second) {
   return first && second
     ? first.length === second.length &&
         first.every((byte, index) => byte === second[index])

@@ -1,4 +1,4 @@
-import {getCentreline} from '../../ink/centreline';
+import {getStrokeBounds} from '../../ink/centreline';
 import {getBaseline, getLineCount, getPageHeight} from '../../ink/page_layout';
 
 // Writing belongs to a ruling line until this far below it, in line spacings.
@@ -15,10 +15,7 @@ export async function paginate(page, {lines, strokes, recognisedLines}, job) {
   let lowestStrokeTop = 0;
   for (const stroke of strokes) {
     await job.checkpoint();
-    lowestStrokeTop = Math.max(
-      lowestStrokeTop,
-      getCentreline(stroke).bounds.top,
-    );
+    lowestStrokeTop = Math.max(lowestStrokeTop, getStrokeBounds(stroke).top);
   }
   const extension =
     getPageHeight(page, {textLineCount: lines.length, lowestStrokeTop}) -
@@ -45,7 +42,7 @@ export async function paginate(page, {lines, strokes, recognisedLines}, job) {
   // The margins of neighbouring sheets show the same part of the page. A stroke
   // there goes with its line, unless it is too long to fit on one sheet.
   for (const stroke of strokes) {
-    const {top, bottom} = getCentreline(stroke).bounds;
+    const {top, bottom} = getStrokeBounds(stroke);
     const nearest = getSheetAt((top + bottom) / 2);
     const fits =
       top >= nearest.offset && bottom <= nearest.offset + page.height;

@@ -1,6 +1,7 @@
 import {PDFHexString, PDFString} from 'pdf-lib';
 import {decodeStrokes} from '../../ink/codec';
 import {getLineSpacing, TEXT_FONT} from '../../ink/page_layout';
+import {isDecodingError} from '../../utils/coded_error';
 import {visitPages} from '../visit_pages';
 import {createCanvas} from './canvas';
 import {createFont} from './font';
@@ -17,7 +18,7 @@ function readInk(strokesBlob) {
   try {
     return {strokes: decodeStrokes(strokesBlob), hasUnreadableInk: false};
   } catch (error) {
-    if (error.code !== 'corrupt' && error.code !== 'newerVersion') {
+    if (!isDecodingError(error)) {
       throw error;
     }
     return {strokes: [], hasUnreadableInk: true};

@@ -21,7 +21,7 @@ import {parseSettings, SHARED_FIELDS} from '../../../src/utils/settings_schema';
 import {createMemoryStorage} from '../../support/memory_storage';
 import {createSqliteDriver} from '../../support/sqlite_driver';
 
-export const START_TIME = Date.UTC(2027, 0, 11, 9);
+const START_TIME = Date.UTC(2027, 0, 11, 9);
 
 export function buildPrompt(slot = 1) {
   const fields = {date: '2027-01-11', source: 'yesterday', slot};
