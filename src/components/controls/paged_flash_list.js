@@ -5,6 +5,7 @@ import {isAlive} from 'mobx-state-tree';
 import {useCallback, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SPACING} from '../../theme/tokens';
+import {useKeyboardInset} from '../../utils/use_keyboard_inset';
 import {ReadFailure} from './read_failure';
 
 // Otherwise an entry added at the top would be inserted above the viewport.
@@ -28,6 +29,7 @@ export const PagedFlashList = observer(function PagedFlashListView({
     }, [store]),
   );
 
+  const keyboardInset = useKeyboardInset();
   const listRef = useRef(null);
   const criteriaKey = JSON.stringify(store.loadedCriteria);
   useEffect(() => {
@@ -39,8 +41,10 @@ export const PagedFlashList = observer(function PagedFlashListView({
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        contentContainerStyle={styles.emptyContent}>
+        contentContainerStyle={[
+          styles.emptyContent,
+          {paddingBottom: keyboardInset},
+        ]}>
         {header}
         {store.hasFailed ? (
           <ReadFailure onRetry={() => store.refresh()} />
