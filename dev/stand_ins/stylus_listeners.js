@@ -25,7 +25,11 @@ export function addStylusListeners(element, getHandlers) {
     return {x: event.clientX - bounds.left, y: event.clientY - bounds.top};
   }
 
-  function emitSamples(phase, events = [], predictedEvents = []) {
+  /** Emits the events that the stroke has collected since the last call. */
+  function emitSamples(phase) {
+    const {events, predictedEvents, isEraser, frameRequest} = stroke;
+    cancelAnimationFrame(frameRequest);
+    stroke = {...stroke, events: [], predictedEvents: [], frameRequest: null};
     const bounds = element.getBoundingClientRect();
     const createSample = event => ({
       ...getPosition(event, bounds),
@@ -36,7 +40,7 @@ export function addStylusListeners(element, getHandlers) {
       phase,
       samples: events.map(createSample),
       predictedSamples: predictedEvents.map(createSample),
-      isEraser: stroke.isEraser,
+      isEraser,
     });
   }
 
@@ -50,12 +54,35 @@ export function addStylusListeners(element, getHandlers) {
       cancelPointer(downEvent);
       blockedPointerIds.add(downEvent.pointerId);
     });
-    element.setPointerCapture(event.pointerId);
     stroke = {
       pointerId: event.pointerId,
       isEraser: event.button === ERASER_BUTTON,
+      events: [event],
+      predictedEvents: [],
+      frameRequest: null,
     };
-    emitSamples('begin', [event]);
+    emitSamples('begin');
+  }
+
+  // A device delivers the samples to JavaScript once a frame.
+  function handleStrokeMove(event) {
+    if (event.pointerId !== stroke?.pointerId) {
+      return;
+    }
+    event.stopPropagation();
+    const coalescedEvents = event.getCoalescedEvents();
+    stroke.events.push(
+      ...(coalescedEvents.length > 0 ? coalescedEvents : [event]),
+    );
+    stroke.predictedEvents = event.getPredictedEvents();
+    stroke.frameRequest ??= requestAnimationFrame(() => emitSamples('move'));
+  }
+
+  function handleStrokeEnd(event) {
+    if (event.pointerId === stroke?.pointerId) {
+      event.stopPropagation();
+      finishStroke(event.type === 'pointerup' ? 'end' : 'cancel');
+    }
   }
 
   function handlePointerDown(event) {
@@ -73,6 +100,7 @@ export function addStylusListeners(element, getHandlers) {
       });
     } else if (!stroke && [0, ERASER_BUTTON].includes(event.button)) {
       beginStroke(event);
+      return;
     }
     blockedPointerIds.add(event.pointerId);
   }
@@ -81,23 +109,12 @@ export function addStylusListeners(element, getHandlers) {
     if (blockedPointerIds.has(event.pointerId) || isStylusEvent(event)) {
       event.stopPropagation();
     }
-    if (event.pointerId === stroke?.pointerId) {
-      const coalescedEvents = event.getCoalescedEvents();
-      emitSamples(
-        'move',
-        coalescedEvents.length > 0 ? coalescedEvents : [event],
-        event.getPredictedEvents(),
-      );
-    }
   }
 
   function handlePointerEnd(event) {
     forwardedTouches.delete(event.pointerId);
     if (blockedPointerIds.delete(event.pointerId)) {
       event.stopPropagation();
-    }
-    if (event.pointerId === stroke?.pointerId) {
-      finishStroke(event.type === 'pointerup' ? 'end' : 'cancel');
     }
   }
 
@@ -137,8 +154,15 @@ export function addStylusListeners(element, getHandlers) {
     touchend: handleTouchChange,
     touchcancel: handleTouchChange,
   });
+  // A stroke continues outside `element`, and nothing else receives its events.
+  const removeStrokeListeners = addCaptureListeners(window, {
+    pointermove: handleStrokeMove,
+    pointerup: handleStrokeEnd,
+    pointercancel: handleStrokeEnd,
+  });
   return () => {
     removeListeners();
+    removeStrokeListeners();
     if (stroke) {
       finishStroke('cancel');
     }

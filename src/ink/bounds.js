@@ -13,6 +13,24 @@ export function doBoundsOverlap(first, second) {
   );
 }
 
+export function containsBounds(outer, inner) {
+  return (
+    outer.left <= inner.left &&
+    outer.top <= inner.top &&
+    outer.right >= inner.right &&
+    outer.bottom >= inner.bottom
+  );
+}
+
+export function expandBounds({left, top, right, bottom}, margin) {
+  return {
+    left: left - margin,
+    top: top - margin,
+    right: right + margin,
+    bottom: bottom + margin,
+  };
+}
+
 export function uniteBounds(first, second) {
   return {
     left: Math.min(first.left, second.left),

@@ -1,4 +1,9 @@
-import {doBoundsOverlap} from './bounds';
+import {
+  containsBounds,
+  doBoundsOverlap,
+  expandBounds,
+  intersectBounds,
+} from './bounds';
 import {getStrokeBounds} from './centreline';
 import {LiveStroke} from './live_stroke';
 import {isValidPoint} from './stroke';
@@ -7,11 +12,14 @@ import {isValidPoint} from './stroke';
 // that something interrupted. A system gesture is shorter, and a palm is still.
 const MIN_WRITING_DURATION_MS = 500;
 const MIN_WRITING_DISTANCE = 12;
+// The space around the tail in `tailBounds`, as a share of a tile's side.
+const TAIL_MARGIN_SHARE = 0.25;
 
 /**
  * Applies one contact at a time, of stylus or finger, to a page's ink. `preview`
  * is what to draw meanwhile: null, `{eraser: {x, y, radius}}`, or
- * `{liveStroke, tail, visibleBounds}`.
+ * `{liveStroke, tail, tailBounds, visibleBounds}`. `tailBounds` holds the visible
+ * part of the tail, and is the same object until the tail leaves it.
  */
 export class InkInput {
   constructor() {
@@ -38,7 +46,15 @@ export class InkInput {
    * and ends, it calls `onStroke(stroke)` or `onErase(strokes)`. `tileSize` is
    * LiveStroke's.
    */
-  begin({ink, tool, pageBounds, visibleBounds, tileSize, onStroke, onErase}) {
+  begin({
+    ink,
+    tool,
+    pageBounds,
+    visibleBounds = pageBounds,
+    tileSize,
+    onStroke,
+    onErase,
+  }) {
     this.end();
     this.contact = {
       ink,
@@ -63,13 +79,14 @@ export class InkInput {
     if (contact === null || validPoints.length === 0) {
       return;
     }
-    const {liveStroke, visibleBounds} = contact;
+    const {liveStroke} = contact;
     if (liveStroke === null) {
       this.eraseAlong(validPoints);
     } else {
       liveStroke.addPoints(validPoints);
-      const tail = liveStroke.getTail(predictedPoints.filter(isValidPoint));
-      this.setPreview({liveStroke, tail, visibleBounds});
+      this.previewTail(
+        liveStroke.getTail(predictedPoints.filter(isValidPoint)),
+      );
     }
     contact.firstPoint ??= validPoints[0];
     contact.lastPoint = validPoints[validPoints.length - 1];
@@ -78,6 +95,21 @@ export class InkInput {
         contact.lastPoint.x - contact.firstPoint.x,
         contact.lastPoint.y - contact.firstPoint.y,
       ) >= MIN_WRITING_DISTANCE;
+  }
+
+  previewTail(tail) {
+    const {liveStroke, visibleBounds} = this.contact;
+    let tailBounds = this.preview?.tailBounds;
+    if (
+      !tailBounds ||
+      !containsBounds(tailBounds, intersectBounds(tail.bounds, visibleBounds))
+    ) {
+      tailBounds = intersectBounds(
+        expandBounds(tail.bounds, liveStroke.tileSize * TAIL_MARGIN_SHARE),
+        visibleBounds,
+      );
+    }
+    this.setPreview({liveStroke, tail, tailBounds, visibleBounds});
   }
 
   eraseAlong(points) {

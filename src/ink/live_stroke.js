@@ -6,21 +6,24 @@ import {appendSample, createStrokeStyle, UNITS_PER_POINT} from './stroke';
 
 const SEGMENT_NODE_COUNT = 16;
 const BATCH_SEGMENT_COUNT = 16;
+const GROUP_BATCH_COUNT = 16;
 
 /**
  * The stroke under the stylus. Its geometry is finished segments and a short
  * tail, each `{paths, bounds}` with one path for each of the tool's fills.
  *
- * `batches` holds the segments as immutable `{bounds, segments}`: a few segments
- * that overlap one tile of `tileSize`. A new segment replaces one batch in each
- * of its tiles, so a sample costs the same to draw at any stroke length.
+ * A batch is an immutable `{bounds, segments}`: a few segments that overlap one
+ * tile of `tileSize`. `batchGroups` holds the batches in immutable arrays of a
+ * few each. A new segment replaces one batch and one group for each of its tiles,
+ * and the renderer skips the rest.
  */
 export class LiveStroke {
   constructor(style, tileSize = TILE_SIZE) {
     this.style = createStrokeStyle(style);
     this.tileSize = tileSize;
     this.samples = [];
-    this.batches = [];
+    this.batchGroups = [];
+    this.batchCount = 0;
     this.batchIndexesByTile = new Map();
     this.segmentCount = 0;
     this.builder = new CentrelineBuilder(this.style);
@@ -48,19 +51,31 @@ export class LiveStroke {
   }
 
   addSegment(segment) {
-    const {batches, batchIndexesByTile, tileSize} = this;
+    const {batchIndexesByTile, tileSize} = this;
     for (const tileKey of getCellKeys(segment.bounds, tileSize)) {
-      const batch = batches[batchIndexesByTile.get(tileKey)];
+      const batch = this.getBatch(batchIndexesByTile.get(tileKey));
       const isOpen = batch?.segments.length < BATCH_SEGMENT_COUNT;
       if (!isOpen) {
-        batchIndexesByTile.set(tileKey, batches.length);
+        batchIndexesByTile.set(tileKey, this.batchCount++);
       }
-      batches[batchIndexesByTile.get(tileKey)] = {
+      this.setBatch(batchIndexesByTile.get(tileKey), {
         bounds: getCellBounds(tileKey, tileSize),
         segments: isOpen ? [...batch.segments, segment] : [segment],
-      };
+      });
     }
     this.segmentCount += 1;
+  }
+
+  getBatch(index) {
+    const group = this.batchGroups[Math.floor(index / GROUP_BATCH_COUNT)];
+    return group?.[index % GROUP_BATCH_COUNT];
+  }
+
+  setBatch(index, batch) {
+    const groupIndex = Math.floor(index / GROUP_BATCH_COUNT);
+    const group = [...(this.batchGroups[groupIndex] ?? [])];
+    group[index % GROUP_BATCH_COUNT] = batch;
+    this.batchGroups[groupIndex] = group;
   }
 
   // Segments meet at midpoints between nodes, which lie on the centreline.

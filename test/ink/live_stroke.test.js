@@ -28,7 +28,9 @@ test('has the centreline of the stroke that it becomes', () => {
 test('its segments and tail cover every sample', () => {
   const points = createLoopPoints(300);
   const liveStroke = writeLiveStroke(points);
-  const segments = liveStroke.batches.flatMap(batch => batch.segments);
+  const segments = liveStroke.batchGroups
+    .flat()
+    .flatMap(batch => batch.segments);
   const polygons = [...segments, liveStroke.getTail()].flatMap(({paths}) =>
     parsePolygons(paths[0]),
   );
@@ -46,13 +48,29 @@ test('a sample redraws few segments, however long a scribble in one spot is', ()
     x: point.x - index / 8,
   }));
   const liveStroke = writeLiveStroke(points.slice(0, -40));
-  const batchesBefore = [...liveStroke.batches];
+  const batchesBefore = liveStroke.batchGroups.flat();
   liveStroke.addPoints(points.slice(-40));
-  const redrawnSegments = liveStroke.batches
+  const redrawnSegments = liveStroke.batchGroups
+    .flat()
     .filter(batch => !batchesBefore.includes(batch))
     .flatMap(batch => batch.segments);
   expect(redrawnSegments.length).toBeGreaterThan(0);
   expect(redrawnSegments.length).toBeLessThan(liveStroke.segmentCount / 8);
+});
+
+test('a sample replaces few batch groups, however long the stroke is', () => {
+  const points = createLoopPoints(30000).map((point, index) => ({
+    ...point,
+    x: point.x - index / 8,
+  }));
+  const liveStroke = writeLiveStroke(points.slice(0, -40));
+  const groupsBefore = [...liveStroke.batchGroups];
+  liveStroke.addPoints(points.slice(-40));
+  const replacedGroups = liveStroke.batchGroups.filter(
+    group => !groupsBefore.includes(group),
+  );
+  expect(groupsBefore.length).toBeGreaterThan(4);
+  expect(replacedGroups).toHaveLength(1);
 });
 
 test('draws predicted points without storing them', () => {

@@ -13,8 +13,19 @@ export function usePalmGuard() {
     };
 }
 
+// A component of its own, so that a stroke does not render the controls under it.
+const TouchBlocker = observer(function TouchBlockerView() {
+  const {isStylusDown} = useStores().editor.input;
+  return (
+    <View
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, !isStylusDown && styles.inactive]}
+    />
+  );
+});
+
 /** A View whose children receive no new touch while the stylus is down. */
-export const PalmGuard = observer(function PalmGuardView({style, ...props}) {
+export function PalmGuard({children, ...props}) {
   const {input} = useStores().editor;
   return (
     <View
@@ -22,10 +33,11 @@ export const PalmGuard = observer(function PalmGuardView({style, ...props}) {
       onTouchStart={() => input.beginControlTouch()}
       onTouchEnd={() => input.endControlTouch()}
       onTouchCancel={() => input.endControlTouch()}
-      style={[style, input.isStylusDown && styles.blocked]}
-      {...props}
-    />
+      {...props}>
+      {children}
+      <TouchBlocker />
+    </View>
   );
-});
+}
 
-const styles = StyleSheet.create({blocked: {pointerEvents: 'box-only'}});
+const styles = StyleSheet.create({inactive: {pointerEvents: 'none'}});

@@ -2,13 +2,9 @@ import {memo, useSyncExternalStore} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Path} from 'react-native-svg';
 
-import {alignBounds, intersectBounds} from '../../ink/bounds';
 import {getPageNumberColour, resolveStrokeColour} from '../../ink/colours';
 import {isUnderInk, TOOL_FILLS} from '../../ink/shapes';
 import {InkSvg} from './ink_svg';
-
-// The tail's Svg grows in steps of this many points, so most samples need no layout.
-const SIZE_STEP = 48;
 
 const SegmentBatch = memo(function SegmentBatch({
   batch,
@@ -24,22 +20,48 @@ const SegmentBatch = memo(function SegmentBatch({
   );
 });
 
-/** `batches` is mutable, so `segmentCount` is what makes this render again. */
-const FinishedSegments = memo(function FinishedSegments({
-  batches,
-  segmentCount,
-  ...batchProps
-}) {
+const BatchGroup = memo(function BatchGroup({batches, ...batchProps}) {
   return batches.map((batch, index) => (
     <SegmentBatch key={index} batch={batch} {...batchProps} />
   ));
 });
+
+function FinishedSegments({input, liveStroke, ...batchProps}) {
+  // `batchGroups` is mutable, and changes with each segment.
+  useSyncExternalStore(input.subscribe, () => liveStroke.segmentCount);
+  return liveStroke.batchGroups.map((batches, index) => (
+    <BatchGroup key={index} batches={batches} {...batchProps} />
+  ));
+}
+
+function TailPath({input, fillIndex, colour}) {
+  const path = useSyncExternalStore(
+    input.subscribe,
+    () => input.getPreview()?.tail?.paths[fillIndex],
+  );
+  return <Path d={path} fill={colour} />;
+}
+
+function Tail({input, scale, ...pathProps}) {
+  const bounds = useSyncExternalStore(
+    input.subscribe,
+    () => input.getPreview()?.tailBounds,
+  );
+  return (
+    <InkSvg bounds={bounds} scale={scale}>
+      <TailPath input={input} {...pathProps} />
+    </InkSvg>
+  );
+}
 
 /**
  * Composites `children`, which are positioned on the page, at `opacity`. It
  * covers only `bounds`, because Android gives it a bitmap of its own size.
  */
 function TranslucentGroup({bounds, scale, opacity, children}) {
+  if (opacity === 1) {
+    return children;
+  }
   const left = Math.floor(bounds.left * scale);
   const top = Math.floor(bounds.top * scale);
   const width = Math.ceil(bounds.right * scale) - left;
@@ -53,7 +75,15 @@ function TranslucentGroup({bounds, scale, opacity, children}) {
   );
 }
 
-function EraserOutline({eraser: {x, y, radius}, scale, pageColour}) {
+export function EraserOutline({input, scale, pageColour}) {
+  const eraser = useSyncExternalStore(
+    input.subscribe,
+    () => input.getPreview()?.eraser,
+  );
+  if (!eraser) {
+    return null;
+  }
+  const {x, y, radius} = eraser;
   const style = {
     left: (x - radius) * scale,
     top: (y - radius) * scale,
@@ -66,8 +96,9 @@ function EraserOutline({eraser: {x, y, radius}, scale, pageColour}) {
 }
 
 /**
- * The contact in progress. It is mounted below and above the committed ink, and
- * `isBelowInk` selects which of the two draws the current tool.
+ * The stroke in progress. It is mounted below and above the committed ink, and
+ * `isBelowInk` selects which of the two draws the current tool. Each part
+ * subscribes to its own data, so most samples render only the tail's Path.
  */
 export const LiveInkLayer = memo(function LiveInkLayer({
   input,
@@ -75,51 +106,29 @@ export const LiveInkLayer = memo(function LiveInkLayer({
   scale,
   pageColour,
 }) {
-  const preview = useSyncExternalStore(input.subscribe, () => {
-    const current = input.getPreview();
-    const style = current?.liveStroke?.style;
-    return (style !== undefined && isUnderInk(style)) === isBelowInk
-      ? current
-      : null;
+  const liveStroke = useSyncExternalStore(input.subscribe, () => {
+    const current = input.getPreview()?.liveStroke;
+    return current && isUnderInk(current.style) === isBelowInk ? current : null;
   });
-  if (preview === null) {
+  if (liveStroke === null) {
     return null;
   }
-  if (preview.eraser) {
-    return (
-      <EraserOutline
-        eraser={preview.eraser}
-        scale={scale}
-        pageColour={pageColour}
-      />
-    );
-  }
 
-  const {liveStroke, tail, visibleBounds} = preview;
   const colour = resolveStrokeColour(liveStroke.style, pageColour);
-  const tailBounds = intersectBounds(
-    alignBounds(tail.bounds, SIZE_STEP / scale),
-    visibleBounds,
-  );
   // Segments overlap at their ends, so they are opaque inside a translucent group.
-  return TOOL_FILLS[liveStroke.style.tool].map(({getOpacity}, fillIndex) => (
-    <TranslucentGroup
-      key={fillIndex}
-      bounds={visibleBounds}
-      scale={scale}
-      opacity={getOpacity(pageColour)}>
-      <FinishedSegments
-        batches={liveStroke.batches}
-        segmentCount={liveStroke.segmentCount}
-        fillIndex={fillIndex}
-        colour={colour}
+  return TOOL_FILLS[liveStroke.style.tool].map(({getOpacity}, fillIndex) => {
+    const fillProps = {input, fillIndex, colour, scale};
+    return (
+      <TranslucentGroup
+        key={fillIndex}
+        bounds={input.getPreview().visibleBounds}
         scale={scale}
-      />
-      <InkSvg bounds={tailBounds} scale={scale}>
-        <Path d={tail.paths[fillIndex]} fill={colour} />
-      </InkSvg>
-    </TranslucentGroup>
-  ));
+        opacity={getOpacity(pageColour)}>
+        <FinishedSegments liveStroke={liveStroke} {...fillProps} />
+        <Tail {...fillProps} />
+      </TranslucentGroup>
+    );
+  });
 });
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {DIMMED_OPACITY} from '../../ink/colours';
 import {InkLayer} from './ink_layer';
-import {LiveInkLayer} from './live_ink_layer';
+import {EraserOutline, LiveInkLayer} from './live_ink_layer';
 
 /**
  * A page's committed and live ink. It is laid out at the region's raster scale
@@ -30,6 +30,7 @@ export function PageInkLayers({
       <LiveInkLayer {...liveProps} isBelowInk />
       <InkLayer ink={ink} region={region} pageColour={pageColour} />
       <LiveInkLayer {...liveProps} isBelowInk={false} />
+      <EraserOutline {...liveProps} />
     </View>
   );
 }
