@@ -1,6 +1,9 @@
+// Hermes builds a new formatter for each call of toLocaleString.
+const NUMBER_FORMAT = new Intl.NumberFormat('en-GB');
+
 /** "1,200". */
 export function formatNumber(count) {
-  return count.toLocaleString('en-GB');
+  return NUMBER_FORMAT.format(count);
 }
 
 /** "1 page", "2 pages". */
