@@ -11,8 +11,12 @@ import typer
 from fastapi.middleware.cors import CORSMiddleware
 from sqlalchemy import Engine
 from sqlalchemy.exc import OperationalError
+from sqlmodel import Session
 
 from dayleaf_server.app import create_app, run_server
+from dayleaf_server.dates import get_latest_date
+from dayleaf_server.guided.bank import load_guided_bank
+from dayleaf_server.guided.schedule import publish_guided_prompts
 from dev.database import (
     SETUP_INSTRUCTIONS,
     get_database_url,
@@ -52,6 +56,9 @@ def exit_on_signal(*_: object) -> None:
 
 def serve_sample_prompts(engine: Engine, host: str, port: int) -> None:
     ingest_sample_feeds(engine)
+    # Otherwise the first request publishes every date so far, which can exceed its deadline.
+    with Session(engine) as session:
+        publish_guided_prompts(session, load_guided_bank(), get_latest_date())
     threading.Thread(target=repeat_ingestion, args=[engine], daemon=True).start()
     app = create_app(engine)
     app.add_middleware(CORSMiddleware, allow_origin_regex=LOOPBACK_ORIGIN)

@@ -53,6 +53,7 @@ def build_feed_document(feed_index: int) -> bytes:
 def build_item(story_date: date, index: int, headline: str) -> etree._Element:
     return E.item(
         E.title(headline),
+        E.description("A cheerful, fictional story."),
         E.link(f"https://example.org/stories/{story_date}/{index}"),
         E.author(AUTHORS[index % len(AUTHORS)]),
         E.pubDate(format_datetime(datetime.combine(story_date, time.min, UTC))),

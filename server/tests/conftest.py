@@ -6,6 +6,7 @@ from hypothesis import settings
 from sqlalchemy import text
 from sqlmodel import Session
 
+from dayleaf_server.api import queries
 from dayleaf_server.app import create_app
 from dayleaf_server.guided.bank import load_guided_bank
 from dev.database import get_database_url, open_temporary_database
@@ -48,7 +49,9 @@ def clock(time_machine):
 
 
 @pytest.fixture
-def client(engine, clock):
+def client(engine, clock, monkeypatch):
+    # The deadline has a test of its own; no other may depend on the machine's speed.
+    monkeypatch.setattr(queries, "QUERY_TIMEOUT_SECONDS", 60)
     with TestClient(create_app(engine), follow_redirects=False) as client:
         yield client
 

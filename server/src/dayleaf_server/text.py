@@ -42,6 +42,14 @@ def find_names(prose: str) -> set[str]:
     return {word for word in words if word.lower().removesuffix("s") not in prose}
 
 
+def find_headline_names(headline: str) -> set[str]:
+    """Return the names in a headline, or none if it capitalises every main word."""
+    is_sentence_case = any(
+        word not in STOP_WORDS for word in re.findall(r"(?<= )[a-z]{4,}", headline)
+    )
+    return find_names(headline) if is_sentence_case else set()
+
+
 def measure_similarity(first_text: str, second_text: str) -> float:
     """Return the Dice coefficient of the two texts' stems, from 0 (disjoint) to 1 (equal)."""
     first_stems, second_stems = extract_stems(first_text), extract_stems(second_text)

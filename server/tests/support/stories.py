@@ -10,6 +10,7 @@ from dayleaf_server.models import Story
 from dayleaf_server.text import hash_text
 from dayleaf_server.yesterday.ingestion import ingest_feeds
 
+DESCRIPTION = "A cheerful report."
 # Seven different topics.
 HEADLINES = [
     "Otters return to a quiet valley",
@@ -51,7 +52,7 @@ def create_story(headline, **fields):
         "url": create_story_url(headline),
         "published_at": published_at,
         "story_date": published_at.date(),
-        "description": "",
+        "description": DESCRIPTION,
         "categories": [],
         "language": "en",
         "publisher": "Example News",
@@ -63,7 +64,8 @@ def create_story(headline, **fields):
 def build_rss(headlines, timestamp="2026-03-09T08:00:00Z", query=""):
     items = "".join(
         f"<item><title>{escape(headline)}</title><link>{create_story_url(headline)}{query}</link>"
-        f"<author>Ada Example</author><pubDate>{timestamp}</pubDate></item>"
+        f"<description>{DESCRIPTION}</description><author>Ada Example</author>"
+        f"<pubDate>{timestamp}</pubDate></item>"
         for headline in headlines
     )
     return f"<rss><channel>{items}</channel></rss>".encode()

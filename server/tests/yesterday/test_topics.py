@@ -32,6 +32,10 @@ def test_earliest_keyword_breaks_a_tie():
     assert match_topic(create_story("Otters settle beside a bakery")).topic.name == "wildlife"
 
 
+def test_title_case_does_not_make_a_keyword_a_name():
+    assert match_topic(create_story("Young Penguins Take to the Water")).topic.name == "birds"
+
+
 def test_description_confirms_an_ambiguous_keyword():
     story = create_story("A new star is born", description="Astronomers saw it by telescope.")
 
@@ -45,6 +49,8 @@ def test_description_confirms_an_ambiguous_keyword():
         ("A new star is born", "She is over the moon at playing an astronaut."),
         ("Dolphins will play on Sunday", "The Miami Dolphins travel north."),
         ("A recipe that works", "The committee met to agree how its rules are drafted. " * 2),
+        ("Critics cheer the Penguin sequel", ""),
+        ("The slow dance of interest rates", ""),
         ("A sea change for accountants", ""),
         ("An unexpected result", "Astronomers used a telescope to see a comet."),
     ],
@@ -53,6 +59,8 @@ def test_description_confirms_an_ambiguous_keyword():
         "weak context",
         "name",
         "incidental",
+        "name in the headline",
+        "metaphor",
         "idiom",
         "context alone",
     ],

@@ -14,6 +14,11 @@ from dayleaf_server.yesterday.language import is_english
 MIN_HEADLINE_WORD_COUNT = 4
 MAX_HEADLINE_LENGTH = 140
 MAX_DESCRIPTION_DISTRESS_TERMS = 1
+# The start of a description, which states the news; the rest may mention anything.
+LEAD_LENGTH = 160
+NUMBER = (
+    r"(\d+|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|\w+[nrfxh]ty)"
+)
 
 HEADLINE_PATTERNS = {
     # Control characters, mis-decoded text, and markup that was escaped twice.
@@ -27,6 +32,12 @@ HEADLINE_PATTERNS = {
     "death": re.compile(r"\b19\d\d\s?[-–]\s?20\d\d\)?$|^remembering\b", re.I),
     # News reports give the age of a person who has come to harm: "Hiker, 34, …".
     "personal misfortune": re.compile(r"[a-z], (aged )?\d{1,2},"),
+    # A partial count implies the fate of the rest: "eleven of the thirty".
+    "partial count": re.compile(rf"\b{NUMBER} (out )?of (the |its |their )?{NUMBER}\b", re.I),
+    # What did not happen: "unaccounted for", "unanswered".
+    "negated participle": re.compile(
+        r"\bun(?!cover|der|earth|expect|furl|i|lock|precedent|ravel|seal|tangl|veil)\w+ed\b", re.I
+    ),
     # "After" introduces an incident, unless a period follows: "after forty years".
     "aftermath": re.compile(
         r"\bafter\b(?!( \S+){0,3}[ -](day|week|month|year|decade|centur|generation|winter))", re.I
@@ -38,6 +49,8 @@ HEADLINE_PATTERNS = {
 class ExclusionTerms:
     harmless_phrases: TermMatcher
     calm_terms: TermMatcher
+    affirmative_terms: TermMatcher
+    narrative_terms: TermMatcher
     url_sections: TermMatcher
     anywhere: dict[str, TermMatcher]
     headline: dict[str, TermMatcher]
@@ -53,7 +66,9 @@ def load_exclusion_terms() -> ExclusionTerms:
 
     return ExclusionTerms(
         harmless_phrases=TermMatcher(split_terms(data["harmless_phrases"])),
-        calm_terms=TermMatcher(split_terms(data["calm_terms"])),
+        calm_terms=TermMatcher(split_terms(f"{data['calm_terms']},{data['affirmative_terms']}")),
+        affirmative_terms=TermMatcher(split_terms(data["affirmative_terms"])),
+        narrative_terms=TermMatcher(split_terms(data["narrative_terms"])),
         url_sections=TermMatcher(split_terms(data["url_sections"])),
         anywhere=compile_table(data["anywhere"]),
         headline=compile_table(data["headline"]),
@@ -74,9 +89,21 @@ def find_exclusion_reason(story: Story) -> str | None:
     return _find_excluded_term(story)
 
 
-def has_calm_term(story: Story) -> bool:
-    text = f"{story.headline} {story.description}"
-    return bool(load_exclusion_terms().calm_terms.find_terms(text))
+def is_evidently_calm(story: Story, is_topic_calm: bool) -> bool:
+    """Return whether the headline says that the news is good, or the description vouches for it.
+
+    A headline can imply bad news in any words, but its description usually names it.
+    """
+    terms = load_exclusion_terms()
+    if terms.affirmative_terms.find_terms(story.headline):
+        return True
+    headline = terms.harmless_phrases.remove_terms(story.headline)
+    lead = terms.harmless_phrases.remove_terms(story.description[:LEAD_LENGTH])
+    if terms.narrative_terms.find_terms(headline) or any(
+        terms.headline[reason].find_terms(lead) for reason in ("distress", "indirect bad news")
+    ):
+        return False
+    return is_topic_calm or bool(terms.calm_terms.find_terms(story.description))
 
 
 def _find_excluded_term(story: Story) -> str | None:

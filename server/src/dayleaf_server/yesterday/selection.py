@@ -7,7 +7,7 @@ from datetime import date, timedelta
 
 from dayleaf_server.models import Story
 from dayleaf_server.text import hash_text, measure_similarity
-from dayleaf_server.yesterday.exclusions import find_exclusion_reason, has_calm_term
+from dayleaf_server.yesterday.exclusions import find_exclusion_reason, is_evidently_calm
 from dayleaf_server.yesterday.topics import Topic, match_topic
 
 STORY_COUNT = 7
@@ -27,7 +27,7 @@ def qualify_story(story: Story) -> Candidate | None:
     if find_exclusion_reason(story):
         return None
     match = match_topic(story)
-    if match is None or not (match.topic.always_calm or has_calm_term(story)):
+    if match is None or not is_evidently_calm(story, match.topic.always_calm):
         return None
     return Candidate(story, match.topic, match.score)
 

@@ -1,5 +1,6 @@
 """The question bank, one TOML file per topic, and the matching of stories to topics."""
 
+import re
 import tomllib
 from dataclasses import dataclass
 from functools import cache
@@ -7,7 +8,7 @@ from importlib.resources import files
 from importlib.resources.abc import Traversable
 
 from dayleaf_server.models import Story
-from dayleaf_server.text import TermMatcher, find_names, split_terms
+from dayleaf_server.text import TermMatcher, find_headline_names, find_names, split_terms
 
 KEYWORD_SCORE = 4
 AMBIGUOUS_KEYWORD_SCORE = 2
@@ -15,6 +16,11 @@ MAX_CONTEXT_SCORE = 2
 # Without a keyword in the headline: its ambiguous keywords plus the keywords of its context.
 MIN_WEAK_KEYWORD_COUNT = 3
 MIN_FULL_DESCRIPTION_WORD_COUNT = 20
+# Before "of", these keywords stand for a quantity or a pattern: "the dance of the molecules".
+METAPHOR = re.compile(
+    r"\b(ballet|carnival|choreography|constellation|dance|forest|galaxy|harvest|language|library"
+    r"|marathon|music|ocean|parade|poetry|rainbow|river|sea|soup|symphony|theatre|tide) of\b"
+)
 
 
 @dataclass(frozen=True, eq=False)
@@ -24,7 +30,7 @@ class Topic:
     ambiguous_keywords: TermMatcher
     # Phrases in which a keyword has another meaning, such as "sea change".
     idioms: TermMatcher
-    # Whether a story needs no calm term, because the topic rarely carries bad news.
+    # Whether a description needs no calm term, because the topic rarely carries bad news.
     always_calm: bool
     # Whether a keyword inside a name, such as a team called the Dolphins, does not count.
     ignore_names: bool
@@ -76,9 +82,10 @@ def match_topic(story: Story) -> TopicMatch | None:
 
 def _score_topic(topic: Topic, story: Story) -> int:
     """Score the headline, which is all that the reader sees. Return 0 if the topic does not fit."""
-    headline = topic.idioms.remove_terms(story.headline)
+    headline = METAPHOR.sub("", topic.idioms.remove_terms(story.headline))
     if topic.ignore_names:
-        headline = TermMatcher(find_names(story.description)).remove_terms(headline)
+        names = find_names(story.description) | find_headline_names(story.headline)
+        headline = TermMatcher(names).remove_terms(headline)
     keywords = set(topic.keywords.find_terms(headline))
     ambiguous_keywords = set(
         topic.ambiguous_keywords.find_terms(topic.keywords.remove_terms(headline))
