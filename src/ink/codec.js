@@ -61,14 +61,22 @@ function encodeRecord(stroke) {
   return createRecord(concatenateBytes([prefix, body]));
 }
 
+// Filling one reused array by index and copying it is faster than `push`.
+const sampleBuffer = [];
+
 function decodeRecordBody(body) {
   const reader = new ByteReader(body);
   const {tool, colour, width} = reader.readStrokeStyle();
   const {length} = body;
-  const samples = [];
+  // Locals, because an interpreter reads them faster than module variables.
+  const samples = sampleBuffer;
+  const signedValues = SIGNED_VALUES;
+  const lastInlineOffset = length - 4;
+  let sampleOffset = 0;
   let x = 0;
   let y = 0;
   let pressure = 0;
+  let pressureBits = 0;
   let time = 0;
   let {offset} = reader;
   do {
@@ -78,13 +86,13 @@ function decodeRecordBody(body) {
     const pressureByte = timeByte & 1 ? body[offset + 3] : 0;
     // Most samples have one byte a field. Reading those inline avoids the calls.
     if (
-      offset + 4 <= length &&
+      offset <= lastInlineOffset &&
       (xByte | yByte | timeByte | pressureByte) < 128
     ) {
-      x += SIGNED_VALUES[xByte];
-      y += SIGNED_VALUES[yByte];
+      x += signedValues[xByte];
+      y += signedValues[yByte];
       time += timeByte >> 1;
-      pressure += SIGNED_VALUES[pressureByte];
+      pressure += signedValues[pressureByte];
       offset += 3 + (timeByte & 1);
     } else {
       reader.offset = offset;
@@ -94,17 +102,22 @@ function decodeRecordBody(body) {
       time += Math.floor(timeField / 2);
       pressure += timeField % 2 === 1 ? reader.readSigned() : 0;
       offset = reader.offset;
+      // An inline sample moves at most 2 pt, so only these can be far away.
+      if (x * x + y * y > SQUARED_DISTANCE_LIMIT) {
+        throw new CodedError('corrupt', 'sample position is out of range');
+      }
     }
-    if (
-      x * x + y * y > SQUARED_DISTANCE_LIMIT ||
-      pressure < 0 ||
-      pressure > PRESSURE_LEVELS
-    ) {
-      throw new CodedError('corrupt', 'sample is out of range');
-    }
-    samples.push(x, y, pressure, time);
+    pressureBits |= pressure;
+    samples[sampleOffset] = x;
+    samples[sampleOffset + 1] = y;
+    samples[sampleOffset + 2] = pressure;
+    samples[sampleOffset + 3] = time;
+    sampleOffset += 4;
   } while (offset < length);
-  return {tool, colour, width, samples};
+  if ((pressureBits & ~PRESSURE_LEVELS) !== 0) {
+    throw new CodedError('corrupt', 'sample pressure is out of range');
+  }
+  return {tool, colour, width, samples: samples.slice(0, sampleOffset)};
 }
 
 function getRecord(stroke) {

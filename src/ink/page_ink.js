@@ -8,8 +8,8 @@ import {isUnderInk} from './shapes';
 /** The side of a render tile, in page points. */
 export const TILE_SIZE = 128;
 const CHUNK_STROKE_COUNT = 16;
-// Subtracted from the keys of highlighter chunks, so that they sort first.
-const UNDER_INK_KEY_OFFSET = 2 ** 30;
+// Subtracted from the drawing order of highlighters, so that they sort first.
+const UNDER_INK_OFFSET = 2 ** 30;
 const NO_CHUNKS = [];
 
 const getChunkBounds = memoiseByObject(({strokes}) =>
@@ -21,8 +21,9 @@ const getChunkBounds = memoiseByObject(({strokes}) =>
  * tiles that it overlaps, which serve both the renderer and the eraser.
  *
  * A tile is an immutable array of chunks in drawing order, and a chunk is an
- * immutable `{key, strokes}` of strokes written at about the same time. A change
- * replaces one chunk in each affected tile, and the renderer skips the rest.
+ * immutable `{key, strokes}`: consecutive strokes of the tile, whose drawing order
+ * is at least `key`. A change replaces one chunk in each affected tile, and the
+ * renderer skips the rest.
  */
 export class PageInk {
   constructor(strokes = []) {
@@ -63,15 +64,7 @@ export class PageInk {
       this.slots[sequenceNumber] = stroke;
       this.strokeCount += 1;
       this.lowestStrokeTop = Math.max(this.lowestStrokeTop, top);
-      this.updateChunks(stroke, members => {
-        let index = members.length;
-        while (this.sequenceNumbers.get(members[index - 1]) > sequenceNumber) {
-          index -= 1;
-        }
-        const nextMembers = members.slice();
-        nextMembers.splice(index, 0, stroke);
-        return nextMembers;
-      });
+      this.updateTiles(stroke, this.insertIntoChunks);
     }
   }
 
@@ -82,9 +75,7 @@ export class PageInk {
       }
       this.slots[this.sequenceNumbers.get(stroke)] = null;
       this.strokeCount -= 1;
-      this.updateChunks(stroke, members =>
-        members.filter(member => member !== stroke),
-      );
+      this.updateTiles(stroke, this.removeFromChunks);
     }
   }
 
@@ -124,22 +115,57 @@ export class PageInk {
     return () => this.tileListeners.get(tileKey).delete(listener);
   }
 
-  updateChunks(stroke, updateMembers) {
-    const key =
-      Math.floor(this.sequenceNumbers.get(stroke) / CHUNK_STROKE_COUNT) -
-      (isUnderInk(stroke) ? UNDER_INK_KEY_OFFSET : 0);
+  getDrawingOrder(stroke) {
+    return (
+      this.sequenceNumbers.get(stroke) -
+      (isUnderInk(stroke) ? UNDER_INK_OFFSET : 0)
+    );
+  }
+
+  /**
+   * Calls `updateChunks(chunks, index, stroke)` on a copy of each of the stroke's
+   * tiles. `index` is the chunk whose range holds the stroke, or -1.
+   */
+  updateTiles(stroke, updateChunks) {
+    const order = this.getDrawingOrder(stroke);
     for (const tileKey of getCellKeys(getStrokeBounds(stroke), TILE_SIZE)) {
       const chunks = this.getTile(tileKey).slice();
-      let index = chunks.length;
-      while (index > 0 && chunks[index - 1].key >= key) {
+      let index = chunks.length - 1;
+      while (index >= 0 && chunks[index].key > order) {
         index -= 1;
       }
-      const exists = chunks[index]?.key === key;
-      const strokes = updateMembers(exists ? chunks[index].strokes : []);
-      const replacement = strokes.length > 0 ? [{key, strokes}] : [];
-      chunks.splice(index, exists ? 1 : 0, ...replacement);
+      updateChunks(chunks, index, stroke);
       this.tiles.set(tileKey, chunks);
       this.tileListeners.get(tileKey)?.forEach(listener => listener());
     }
   }
+
+  insertIntoChunks = (chunks, index, stroke) => {
+    const order = this.getDrawingOrder(stroke);
+    const strokes = chunks[index]?.strokes.slice() ?? [];
+    let position = strokes.length;
+    while (
+      position > 0 &&
+      this.getDrawingOrder(strokes[position - 1]) > order
+    ) {
+      position -= 1;
+    }
+    const startsChunk =
+      position === strokes.length &&
+      (index === -1 ||
+        position >= CHUNK_STROKE_COUNT ||
+        isUnderInk(strokes[0]) !== isUnderInk(stroke));
+    if (startsChunk) {
+      chunks.splice(index + 1, 0, {key: order, strokes: [stroke]});
+    } else {
+      strokes.splice(position, 0, stroke);
+      chunks[index] = {key: chunks[index].key, strokes};
+    }
+  };
+
+  removeFromChunks = (chunks, index, stroke) => {
+    const {key} = chunks[index];
+    const strokes = chunks[index].strokes.filter(member => member !== stroke);
+    chunks.splice(index, 1, ...(strokes.length > 0 ? [{key, strokes}] : []));
+  };
 }

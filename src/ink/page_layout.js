@@ -1,6 +1,8 @@
 // All values are in page points, measured from the page's top left corner.
+import {COMPACT_WIDTH} from '../theme/tokens';
 
-const COMPACT_WINDOW_WIDTH = 600;
+// Part of the stored format: it selects the margins of every existing page.
+const MIN_REGULAR_PAGE_WIDTH = 600;
 const COMPACT_PAGE = {width: 390, height: 700};
 const REGULAR_PAGE = {width: 768, height: 1024};
 
@@ -18,11 +20,11 @@ const FONT_SIZE_PER_SPACING = 0.6;
 
 /** Returns the size of the pages of an entry created in this window. */
 export function getPageSize(windowWidth) {
-  return windowWidth < COMPACT_WINDOW_WIDTH ? COMPACT_PAGE : REGULAR_PAGE;
+  return windowWidth < COMPACT_WIDTH ? COMPACT_PAGE : REGULAR_PAGE;
 }
 
 export function getMargins(pageWidth) {
-  return pageWidth < COMPACT_WINDOW_WIDTH
+  return pageWidth < MIN_REGULAR_PAGE_WIDTH
     ? {top: 24, bottom: 44, left: 24, right: 24}
     : {top: 72, bottom: 52, left: 72, right: 72};
 }
@@ -45,6 +47,18 @@ export function getBaseline({width, lineSpacing}, lineNumber) {
 export function getLineCount({width, height, lineSpacing}) {
   const {top, bottom} = getMargins(width);
   return Math.floor((height - top - bottom) / lineSpacing);
+}
+
+/**
+ * Returns the distance from the page number's baseline to the bottom edge on
+ * screen. It is raised to `lastUncoveredRow` if it then stays under the last line.
+ */
+export function getPageNumberOffset(page, lastUncoveredRow) {
+  const highestBaseline =
+    getBaseline(page, getLineCount(page)) + PAGE_NUMBER_FONT_SIZE;
+  return lastUncoveredRow >= highestBaseline
+    ? Math.max(PAGE_NUMBER_OFFSET, Math.round(page.height - lastUncoveredRow))
+    : PAGE_NUMBER_OFFSET;
 }
 
 /**

@@ -61,6 +61,14 @@ test('a new stroke replaces one chunk of its tile', () => {
   expect(newChunks).toHaveLength(1);
 });
 
+test('a tile fills its chunks when its strokes were written far apart', () => {
+  const strokes = createRowStrokes(16).flatMap(stroke => [
+    stroke,
+    ...Array.from({length: 20}, () => createRowStroke(500)),
+  ]);
+  expect(new PageInk(strokes).getTile(FIRST_TILE)).toHaveLength(1);
+});
+
 test('a new stroke notifies only the tiles that it overlaps', () => {
   const ink = new PageInk();
   const [nearListener, farListener] = [jest.fn(), jest.fn()];

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BackHandler, DeviceEventEmitter, Platform} from 'react-native';
 import {Touchable} from '../../src/components/controls/touchable';
 import {renderApp} from '../support/render_app';
@@ -45,7 +45,10 @@ function drawStroke(y) {
 const pressMode = name => fireEvent.press(screen.getByRole('radio', {name}));
 
 beforeEach(() => Touchable.mockImplementation(ActualTouchable));
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 test('a stroke and its save render no control again', async () => {
   await openNewPage();
@@ -97,10 +100,13 @@ test('a render error saves the open page without waiting for the timer', async (
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const registry = await openNewPage();
   pressMode('Type');
-  // After a failure the timer waits 3 s, which is longer than waitFor does.
+  // The retry that follows a failure is due in 3 s, which these timers never reach.
+  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']});
+  const runDueTimers = () => act(() => jest.advanceTimersByTimeAsync(1000));
   registry.setState('disk', 'full');
   fireEvent.changeText(screen.getByLabelText('Page text'), 'last words');
-  await screen.findByText('Not saved', {}, {timeout: 10000});
+  await runDueTimers();
+  expect(screen.getByText('Not saved')).toBeTruthy();
   registry.setState('disk', 'available');
   Touchable.mockImplementation(props => {
     if (props['aria-label'] === 'Pen') {
@@ -110,10 +116,9 @@ test('a render error saves the open page without waiting for the timer', async (
   });
   pressMode('Ink');
 
-  await screen.findByText('Something went wrong');
-  await waitFor(async () =>
-    expect(await connection.execute('SELECT typedText FROM pages')).toEqual([
-      {typedText: 'last words'},
-    ]),
-  );
+  await runDueTimers();
+  expect(screen.getByText('Something went wrong')).toBeTruthy();
+  expect(await connection.execute('SELECT typedText FROM pages')).toEqual([
+    {typedText: 'last words'},
+  ]);
 });

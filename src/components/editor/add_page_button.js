@@ -4,13 +4,13 @@ import {IconButton} from '../controls/icon_button';
 import {usePalmGuard} from './palm_guard';
 
 export const AddPageButton = observer(function AddPageButtonView({openEntry}) {
-  const guard = usePalmGuard();
+  const guardPress = usePalmGuard();
   return (
     <IconButton
       label="Add page"
       icon={FilePlus}
       disabled={openEntry.isDraft}
-      onPress={guard(() => openEntry.addPage())}
+      onPress={guardPress(() => openEntry.addPage())}
     />
   );
 });

@@ -16,50 +16,84 @@ import {EntryTitle} from './entry_title';
 import {PalmGuard, usePalmGuard} from './palm_guard';
 import {useEntryCommands} from './use_entry_commands';
 
+// Components of their own, so that a page's first stroke renders only these buttons.
+const UndoButton = observer(function UndoButtonView({openEntry}) {
+  const guardPress = usePalmGuard();
+  return (
+    <IconButton
+      label="Undo"
+      icon={Undo}
+      disabled={!openEntry.history.canUndo}
+      onPress={guardPress(() => openEntry.undo())}
+    />
+  );
+});
+
+const RedoButton = observer(function RedoButtonView({openEntry}) {
+  const guardPress = usePalmGuard();
+  return (
+    <IconButton
+      label="Redo"
+      icon={Redo}
+      disabled={!openEntry.history.canRedo}
+      onPress={guardPress(() => openEntry.redo())}
+    />
+  );
+});
+
+const DeletePageButton = observer(function DeletePageButtonView({
+  openEntry,
+  onPress,
+}) {
+  return (
+    <IconButton
+      label="Delete page"
+      icon={FileX}
+      disabled={!openEntry.canDeletePage}
+      onPress={onPress}
+    />
+  );
+});
+
 export const EditorHeader = observer(function EditorHeaderView({
   openEntry,
   canvasRef,
 }) {
   const goBack = useGoBack();
   const isCompact = useIsCompact();
-  const guard = usePalmGuard();
+  const guardPress = usePalmGuard();
   const commands = useEntryCommands(openEntry);
   return (
     <PalmGuard style={styles.header}>
-      <IconButton label="Back" icon={ChevronLeft} onPress={guard(goBack)} />
-      <EntryTitle openEntry={openEntry} onPress={guard(commands.editDetails)} />
       <IconButton
-        label="Undo"
-        icon={Undo}
-        disabled={!openEntry.history.canUndo}
-        onPress={guard(() => openEntry.undo())}
+        label="Back"
+        icon={ChevronLeft}
+        onPress={guardPress(goBack)}
       />
-      <IconButton
-        label="Redo"
-        icon={Redo}
-        disabled={!openEntry.history.canRedo}
-        onPress={guard(() => openEntry.redo())}
+      <EntryTitle
+        openEntry={openEntry}
+        onPress={guardPress(commands.editDetails)}
       />
+      <UndoButton openEntry={openEntry} />
+      <RedoButton openEntry={openEntry} />
       {!isCompact && (
         <>
           <IconButton
             label="Page overview"
             icon={LayoutGrid}
             disabled={openEntry.isDraft}
-            onPress={guard(commands.showOverview)}
+            onPress={guardPress(commands.showOverview)}
           />
           <AddPageButton openEntry={openEntry} />
-          <IconButton
-            label="Delete page"
-            icon={FileX}
-            disabled={!openEntry.canDeletePage}
-            onPress={guard(commands.deletePage)}
+          <DeletePageButton
+            openEntry={openEntry}
+            onPress={guardPress(commands.deletePage)}
           />
           <IconButton
             label="Export"
             icon={Share}
             disabled={openEntry.isDraft}
-            onPress={guard(commands.exportEntry)}
+            onPress={guardPress(commands.exportEntry)}
           />
         </>
       )}

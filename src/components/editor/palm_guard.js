@@ -2,7 +2,7 @@ import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {useStores} from '../../stores/stores_context';
 
-/** Returns `guard(onPress)`, which ignores a palm's press on a control in a PalmGuard. */
+/** Returns `guardPress(onPress)`, which ignores a palm's press on a control in a PalmGuard. */
 export function usePalmGuard() {
   const {input} = useStores().editor;
   return onPress =>

@@ -1,4 +1,10 @@
-import {useImperativeHandle, useMemo, useRef, useState} from 'react';
+import {
+  useDeferredValue,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 
@@ -7,6 +13,8 @@ import {useServices} from '../../utils/services_context';
 import {PageView} from './page_view';
 import {usePager} from './use_pager';
 import {useStableCallback} from './use_stable_callback';
+import {useViewSize} from './use_view_size';
+import {getGutter} from './viewport';
 
 /**
  * @typedef {object} CanvasPage
@@ -75,7 +83,9 @@ export function PageCanvas({
 }) {
   const {StylusView} = useServices().views;
   const {colours} = useTheme();
-  const [viewSize, setViewSize] = useState(null);
+  const {viewSize, viewRef, handleLayout} = useViewSize();
+  // The open page appears first, and its neighbours in a later render.
+  const hasNeighbours = useDeferredValue(viewSize !== null);
   const [hasSeenStylus, setHasSeenStylus] = useState(false);
   const insets = useMemo(() => ({top, bottom}), [top, bottom]);
   const openPageRef = useRef(null);
@@ -139,17 +149,18 @@ export function PageCanvas({
     };
   }
 
-  function handleLayout({nativeEvent: {layout}}) {
-    // A screen that is covered by another may be laid out without a size.
-    if (layout.width > 0 && layout.height > 0) {
-      setViewSize({width: layout.width, height: layout.height});
-    }
-  }
+  const stripPages = hasNeighbours ? [previousPage, page, nextPage] : [page];
+  // A page without gutters continues to the bottom of the screen.
+  const backgroundColor =
+    viewSize && getGutter(viewSize) === 0
+      ? paper.pageColour
+      : colours.surfaceInset;
 
   return (
     <View
+      ref={viewRef}
       testID="page-canvas"
-      style={[styles.canvas, {backgroundColor: colours.surfaceInset}]}
+      style={[styles.canvas, {backgroundColor}]}
       onLayout={handleLayout}>
       <StylusView
         style={styles.canvas}
@@ -158,7 +169,7 @@ export function PageCanvas({
         onSqueeze={event => onSqueeze?.(locateStylusEvent(event))}
         onDoubleTap={event => onDoubleTap?.(locateStylusEvent(event))}>
         {viewSize &&
-          [previousPage, page, nextPage].filter(Boolean).map(stripPage => {
+          stripPages.filter(Boolean).map(stripPage => {
             const isOpen = stripPage === page;
             return (
               <PageView

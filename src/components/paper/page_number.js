@@ -11,12 +11,20 @@ const LINE_HEIGHT = 20;
 // The distance from the baseline to the bottom of a line of LINE_HEIGHT.
 const DESCENT = 5;
 
-export function PageNumber({number, pageColour, testID}) {
+export function PageNumber({
+  number,
+  pageColour,
+  offset = PAGE_NUMBER_OFFSET,
+  testID,
+}) {
   return (
     <Text
       testID={testID}
       allowFontScaling={false}
-      style={[styles.number, {color: getPageNumberColour(pageColour)}]}>
+      style={[
+        styles.number,
+        {bottom: offset - DESCENT, color: getPageNumberColour(pageColour)},
+      ]}>
       {number}
     </Text>
   );
@@ -26,7 +34,6 @@ const styles = StyleSheet.create({
   number: {
     position: 'absolute',
     alignSelf: 'center',
-    bottom: PAGE_NUMBER_OFFSET - DESCENT,
     fontFamily: TEXT_FONT,
     fontSize: PAGE_NUMBER_FONT_SIZE,
     lineHeight: LINE_HEIGHT,

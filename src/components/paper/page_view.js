@@ -1,12 +1,4 @@
-import {
-  memo,
-  startTransition,
-  useCallback,
-  useEffect,
-  useImperativeHandle,
-  useMemo,
-  useState,
-} from 'react';
+import {memo, useCallback, useImperativeHandle, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
@@ -19,6 +11,7 @@ import {
   getBaseline,
   getLineSpacing,
   getPageHeight,
+  getPageNumberOffset,
 } from '../../ink/page_layout';
 import {SHADOWS} from '../../theme/tokens';
 import {isShallowEqual} from './is_shallow_equal';
@@ -29,34 +22,10 @@ import {TypedTextLayer} from './typed_text_layer';
 import {revealRows, toggleZoom, useCamera} from './use_camera';
 import {useInkInput} from './use_ink_input';
 import {useNavigationGestures} from './use_navigation_gestures';
-import {createViewport} from './viewport';
+import {createViewport, getLastUncoveredRow} from './viewport';
 
 const RECORD_PROPS = ['page', 'paper', 'tool', 'handlers'];
 const PAGE_GAP = 12;
-// A neighbour's ink is drawn after the open page's, and after a turn has ended.
-const NEIGHBOUR_DELAY_MS = 300;
-
-/**
- * Returns whether to draw the page's ink. A neighbour's is drawn in a transition,
- * which React splits into short tasks and interrupts for the stylus.
- */
-function useShouldDrawInk(isOpen) {
-  const [shouldDraw, setShouldDraw] = useState(isOpen);
-  if (isOpen && !shouldDraw) {
-    setShouldDraw(true);
-  }
-  useEffect(() => {
-    if (shouldDraw) {
-      return undefined;
-    }
-    const timer = setTimeout(
-      () => startTransition(() => setShouldDraw(true)),
-      NEIGHBOUR_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [shouldDraw]);
-  return shouldDraw;
-}
 
 // A render sends every gesture's configuration to the native side again.
 function arePropsEqual(previous, next) {
@@ -149,11 +118,6 @@ export const PageView = memo(function PageView({
     [camera, viewport, pageLayout],
   );
 
-  // Switching to Type raises the keyboard; arriving on a typed page does not.
-  const [wasOpen, setWasOpen] = useState(false);
-  useEffect(() => setWasOpen(isOpen), [isOpen]);
-
-  const shouldDrawInk = useShouldDrawInk(isOpen);
   const {position} = pager;
   const {number} = page;
   const stride = viewSize.width + PAGE_GAP;
@@ -179,18 +143,23 @@ export const PageView = memo(function PageView({
               top={region.top}
               bottom={region.bottom}
             />
-            {ink && shouldDrawInk && (
+            {ink && (
               <PageInkLayers
                 ink={ink}
                 input={input}
                 pageLayout={pageLayout}
                 region={region}
                 pageColour={paper.pageColour}
+                isOpen={isOpen}
                 isDimmed={!isInkMode}
               />
             )}
             <PageNumber
               number={number}
+              offset={getPageNumberOffset(
+                pageLayout,
+                getLastUncoveredRow(viewport),
+              )}
               pageColour={paper.pageColour}
               testID={isOpen ? 'page-number' : undefined}
             />
@@ -199,9 +168,8 @@ export const PageView = memo(function PageView({
               textRevision={page.textRevision}
               pageLayout={pageLayout}
               paper={paper}
-              isEditable={isOpen && !isInkMode}
-              isDimmed={isInkMode}
-              shouldFocus={wasOpen || page.typedText === ''}
+              isOpen={isOpen}
+              isInkMode={isInkMode}
               onChangeText={text => handlers.onTextChange(text, page.id)}
               onLineCount={setTextLineCount}
               onCaretMove={revealLine}

@@ -103,21 +103,26 @@ function PageTextInput({
 }
 
 /**
- * A page's typed text. The input exists only while `isEditable`, since the
- * system's handwriting-to-text would capture strokes near it.
+ * A page's typed text. The input exists only on the open page in Type mode, since
+ * the system's handwriting-to-text would capture strokes near it.
  */
 export function TypedTextLayer({
   typedText,
   textRevision,
-  isEditable,
-  isDimmed,
+  isOpen,
+  isInkMode,
   ...inputProps
 }) {
-  if (isEditable) {
+  // Switching to Type raises the keyboard; arriving on a typed page does not.
+  const [wasOpen, setWasOpen] = useState(false);
+  useEffect(() => setWasOpen(isOpen), [isOpen]);
+
+  if (isOpen && !isInkMode) {
     return (
       <PageTextInput
         key={textRevision}
         initialText={typedText}
+        shouldFocus={wasOpen || typedText === ''}
         {...inputProps}
       />
     );
@@ -126,10 +131,10 @@ export function TypedTextLayer({
   return (
     <RuledText
       testID="page-text"
-      aria-disabled={isDimmed}
+      aria-disabled={isInkMode}
       pageLayout={pageLayout}
       colour={resolveInkColour(paper.inkColour, paper.pageColour)}
-      style={isDimmed && styles.dimmed}
+      style={isInkMode && styles.dimmed}
       onLineCount={onLineCount}>
       {typedText}
     </RuledText>

@@ -13,6 +13,8 @@ import {clampCamera, getRenderRegion, isZoomed, zoomCamera} from './viewport';
 
 const TRANSITION = {duration: 220};
 const DOUBLE_TAP_ZOOM = 2.5;
+// A touch that has moved the page further than this was meant to.
+const MAX_PALM_SLIDE = 96;
 
 export function readCamera(camera) {
   'worklet';
@@ -33,6 +35,26 @@ export function stopCamera(camera) {
   const position = readCamera(camera);
   setCamera(camera, position);
   return position;
+}
+
+/**
+ * Stops the camera and returns its position. If a touch that is still down has
+ * moved it a little, that was a palm settling, and the movement is reverted.
+ */
+export function revertPalmSlide(camera) {
+  'worklet';
+  const current = stopCamera(camera);
+  const origin = camera.touchOrigin.get();
+  camera.touchOrigin.set(null);
+  if (
+    origin === null ||
+    Math.hypot(current.x - origin.x, current.y - origin.y) > MAX_PALM_SLIDE
+  ) {
+    return current;
+  }
+  setCamera(camera, origin);
+  camera.rasterScale.set(origin.scale);
+  return origin;
 }
 
 /** Animates between the fitted page and a zoom about the view point `focus`. */
@@ -81,6 +103,7 @@ function refitCamera(camera, previousViewport, viewport) {
   const y = viewport.topInset - topRow * scale;
   setCamera(camera, clampCamera(viewport, {x: current.x, y, scale}));
   camera.rasterScale.set(scale);
+  camera.touchOrigin.set(null);
 }
 
 /**
@@ -96,9 +119,11 @@ export function useCamera(viewport) {
   const y = useSharedValue(initial.y);
   const scale = useSharedValue(initial.scale);
   const rasterScale = useSharedValue(initial.scale);
+  // The position when the touch that is down began, or null.
+  const touchOrigin = useSharedValue(null);
   const camera = useMemo(
-    () => ({x, y, scale, rasterScale}),
-    [x, y, scale, rasterScale],
+    () => ({x, y, scale, rasterScale, touchOrigin}),
+    [x, y, scale, rasterScale, touchOrigin],
   );
   const [initialRegion] = useState(() =>
     getRenderRegion(viewport, initial, initial.scale),

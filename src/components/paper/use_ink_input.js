@@ -5,7 +5,7 @@ import {getPageBounds} from '../../ink/bounds';
 import {InkInput} from '../../ink/ink_input';
 import {TILE_SIZE} from '../../ink/page_ink';
 import {DEFAULT_WIDTHS} from '../../ink/tools';
-import {stopCamera} from './use_camera';
+import {revertPalmSlide} from './use_camera';
 import {getVisibleBounds} from './viewport';
 
 const FINGER_PRESSURE = 0.5;
@@ -39,7 +39,7 @@ export function useInkInput({
   );
 
   function beginContact(source, contactTool) {
-    const position = stopCamera(camera);
+    const position = revertPalmSlide(camera);
     const zoom = position.scale / viewport.fitScale;
     contactRef.current = {source, position};
     input.begin({

@@ -7,11 +7,17 @@ import {
 import {useSharedValue, withDecay} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-import {readCamera, setCamera, stopCamera, toggleZoom} from './use_camera';
+import {
+  readCamera,
+  revertPalmSlide,
+  setCamera,
+  stopCamera,
+  toggleZoom,
+} from './use_camera';
 import {dragPager, releasePager} from './use_pager';
 import {clampCamera, getScrollRanges, isZoomed, zoomCamera} from './viewport';
 
-// A resting palm drifts by less than this.
+// A resting palm drifts by less than this; `revertPalmSlide` undoes a longer slide.
 const PAN_THRESHOLD = 12;
 // Two fingers that scroll change their distance by less than this share.
 const PINCH_THRESHOLD = 0.06;
@@ -68,7 +74,7 @@ export function useNavigationGestures({
       'worklet';
       recordBegin(panContactCount, event);
       panOrigin.set({x: event.absoluteX, y: event.absoluteY});
-      stopCamera(camera);
+      camera.touchOrigin.set(stopCamera(camera));
     },
     onActivate: event => {
       'worklet';
@@ -107,12 +113,19 @@ export function useNavigationGestures({
       const isCompleted = !event.canceled && isFinger(panContactCount);
       if (panAction.get() === 'swipe') {
         releasePager(pager, isCompleted ? event.velocityX : null);
+      } else if (event.canceled) {
+        // On Android, the stylus cancels a palm's touch before its first sample.
+        revertPalmSlide(camera);
       } else if (isCompleted && !isZooming.get()) {
         const ranges = getScrollRanges(viewport, camera.scale.get());
         camera.x.set(withDecay({velocity: event.velocityX, clamp: ranges.x}));
         camera.y.set(withDecay({velocity: event.velocityY, clamp: ranges.y}));
       }
       panAction.set('none');
+    },
+    onFinalize: () => {
+      'worklet';
+      camera.touchOrigin.set(null);
     },
   });
 

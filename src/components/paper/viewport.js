@@ -12,8 +12,12 @@ const MIN_SCROLL_RANGE = 120;
 const TRAILING_SPACE_SHARE = 0.3;
 const MAX_SVG_SIZE = 300;
 
+export function getGutter(viewSize) {
+  return viewSize.width < COMPACT_WIDTH ? 0 : REGULAR_GUTTER;
+}
+
 export function createViewport({viewSize, insets, pageWidth, pageHeight}) {
-  const gutter = viewSize.width < COMPACT_WIDTH ? 0 : REGULAR_GUTTER;
+  const gutter = getGutter(viewSize);
   const fitScale = Math.min(
     MAX_FIT_SCALE,
     (viewSize.width - 2 * gutter) / pageWidth,
@@ -29,6 +33,11 @@ export function createViewport({viewSize, insets, pageWidth, pageHeight}) {
     fitScale,
     maximumScale: Math.max(1, fitScale) * MAX_ZOOM,
   };
+}
+
+/** Returns the lowest page row above the bottom inset, before any scrolling. */
+export function getLastUncoveredRow({height, topInset, bottomInset, fitScale}) {
+  return (height - topInset - bottomInset) / fitScale;
 }
 
 export function clampToRange(value, [minimum, maximum]) {

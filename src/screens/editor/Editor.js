@@ -1,5 +1,5 @@
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {observer} from 'mobx-react';
 import {useEffect, useState} from 'react';

@@ -64,7 +64,7 @@ export async function drawLineAt(page, y) {
 }
 
 /** Returns the part of the window that `drawLineAt(page, y)` draws in. */
-export async function getLineClip(page, y) {
+async function getLineClip(page, y) {
   const box = await getPageBox(page);
   return {x: box.x + 70, y: box.y + y - 8, width: 180, height: 16};
 }

@@ -3,14 +3,15 @@ import {
   drawRow,
   getBrightness,
   getInkPaths,
-  getSheet,
+  getEditorPage,
   openBlankPage,
-  readSheetPixels,
+  readPagePixels,
 } from './support';
 import {
   createLine,
   dragFinger,
   dragFingers,
+  drawStroke,
   expect,
   moveFingers,
   movePen,
@@ -50,7 +51,7 @@ async function tapTwice(page, point) {
 /** Draws a row at y = 200, and calls `moveMidStroke` halfway along. */
 async function drawInterruptedRow(page, moveMidStroke) {
   const points = await toWindowPoints(
-    getSheet(page),
+    getEditorPage(page),
     createLine({x: 100, y: 200}, {x: 300, y: 200}),
   );
   await pressPen(page, points[0]);
@@ -67,7 +68,7 @@ async function movePalm(page) {
 }
 
 async function expectOnlyRow(page) {
-  const pixels = await readSheetPixels(page, {
+  const pixels = await readPagePixels(page, {
     x: 20,
     y: 100,
     width: 720,
@@ -120,7 +121,7 @@ test('zoomed ink is drawn at screen resolution, in Svgs smaller than the screen'
   await drawRow(page, 400);
   await pinchFingers(page, {x: 220, y: 500}, ZOOM_IN);
   const measureSvgs = () =>
-    getSheet(page)
+    getEditorPage(page)
       .locator('svg')
       .evaluateAll(svgs =>
         svgs.map(svg => ({
@@ -139,7 +140,7 @@ test('the stylus draws under its tip on a zoomed page', async ({page}) => {
   await pinchFingers(page, CENTRE, ZOOM_IN);
   const {x, y} = await getPageBox(page);
   await drawRow(page, 500 - y, {left: 100 - x});
-  const pixels = await readSheetPixels(page, {
+  const pixels = await readPagePixels(page, {
     x: 200 - x,
     y: 500 - y,
     width: 1,
@@ -172,9 +173,8 @@ test('a double tap zooms and redraws the ink under Reduce Motion', async ({
 }) => {
   await page.emulateMedia({reducedMotion: 'reduce'});
   await openBlankPage(page);
-  await page.touchscreen.tap(400, 400);
-  await page.touchscreen.tap(400, 400);
-  await expect(getSheet(page).getByTestId('page-ink')).toHaveCSS(
+  await tapTwice(page, {x: 400, y: 400});
+  await expect(getEditorPage(page).getByTestId('page-ink')).toHaveCSS(
     'width',
     `${768 * 2.5}px`,
   );
@@ -211,6 +211,48 @@ for (const drawWithFinger of [false, true]) {
   });
 }
 
+test('a palm that slides before a stroke leaves the page where it was', async ({
+  page,
+}) => {
+  await openBlankPage(page);
+  const before = await getPageBox(page);
+  const row = await toWindowPoints(
+    getEditorPage(page),
+    createLine({x: 100, y: 200}, {x: 300, y: 200}),
+  );
+  await pressFingers(page, [PALM]);
+  for (const point of createLine(PALM, {...PALM, y: PALM.y - 50}, 10)) {
+    await moveFingers(page, [point]);
+  }
+  await drawStroke(page, row);
+  await releaseFingers(page);
+  expect(await getPageBox(page)).toEqual(before);
+  await expectOnlyRow(page);
+});
+
+test('a stroke keeps a long scroll whose finger is still down', async ({
+  page,
+}) => {
+  await openBlankPage(page, {size: 'tabletLandscape'});
+  await pressFingers(page, [{x: 600, y: 700}]);
+  for (const point of createLine({x: 600, y: 700}, {x: 600, y: 400}, 10)) {
+    await moveFingers(page, [point]);
+  }
+  const scrolled = await getPageBox(page);
+  await drawRow(page, 600);
+  await releaseFingers(page);
+  expect(await getPageBox(page)).toEqual(scrolled);
+});
+
+test('the page number is clear of the toolbar on a small phone', async ({
+  page,
+}) => {
+  await openBlankPage(page, {size: 'smallPhone'});
+  const number = await page.getByTestId('page-number').boundingBox();
+  const toolbar = await page.getByRole('toolbar').boundingBox();
+  expect(number.y + number.height).toBeLessThan(toolbar.y);
+});
+
 test('a palm that lands during a stroke does nothing', async ({page}) => {
   await openBlankPage(page);
   const before = await getPageBox(page);
@@ -229,7 +271,7 @@ test.describe('with "Draw with finger"', () => {
 
   test('one finger draws', async ({page}) => {
     const row = createLine({x: 100, y: 200}, {x: 300, y: 200});
-    await dragFingers(page, await toWindowPoints(getSheet(page), row));
+    await dragFingers(page, await toWindowPoints(getEditorPage(page), row));
     await expectOnlyRow(page);
   });
 

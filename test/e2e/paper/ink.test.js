@@ -1,12 +1,12 @@
 import {getButton} from '../editor/support';
 import {
-  drawOnSheet,
+  drawOnPage,
   drawRow,
   getBrightness,
   getInkPaths,
-  getSheet,
+  getEditorPage,
   openBlankPage,
-  readSheetPixels,
+  readPagePixels,
 } from './support';
 import {
   createLine,
@@ -23,13 +23,13 @@ import {
 const NIGHT = '#23272E';
 
 async function readColour(page, point) {
-  const pixels = await readSheetPixels(page, {...point, width: 1, height: 1});
+  const pixels = await readPagePixels(page, {...point, width: 1, height: 1});
   return pixels.getColour({x: 0, y: 0});
 }
 
 /** Returns the summed darkness, against the paper, of the row drawn at `y`. */
 async function measureRowDarkness(page, y) {
-  const pixels = await readSheetPixels(page, {
+  const pixels = await readPagePixels(page, {
     x: 120,
     y: y - 5,
     width: 160,
@@ -45,7 +45,7 @@ async function measureRowDarkness(page, y) {
 }
 
 async function countDots(page) {
-  const pixels = await readSheetPixels(page, {
+  const pixels = await readPagePixels(page, {
     x: 90,
     y: 190,
     width: 200,
@@ -64,10 +64,10 @@ test('100 taps leave 100 dots, also after a restart', async ({page}) => {
     y: 200 + Math.floor(index / 10) * 20,
     pressure: 0.1,
   }));
-  for (const tap of await toWindowPoints(getSheet(page), taps)) {
+  for (const tap of await toWindowPoints(getEditorPage(page), taps)) {
     await drawStroke(page, [tap]);
   }
-  expect(await countDots(page)).toBe(100);
+  await expect.poll(() => countDots(page)).toBe(100);
 
   await getButton(page, 'Back').click();
   await page.getByTestId('entry-cell').waitFor();
@@ -95,7 +95,7 @@ test('a highlighter has one tint where it crosses itself, live and finished', as
 }) => {
   await openBlankPage(page);
   await getButton(page, 'Highlighter').click();
-  const points = await toWindowPoints(getSheet(page), [
+  const points = await toWindowPoints(getEditorPage(page), [
     ...createLine({x: 100, y: 280}, {x: 300, y: 280}, 40),
     ...createLine({x: 200, y: 200}, {x: 200, y: 400}, 40),
   ]);
@@ -137,14 +137,14 @@ test('the eraser removes the whole of a stroke that it crosses', async ({
   await openBlankPage(page);
   await drawRow(page, 216);
   await getButton(page, 'Eraser').click();
-  await drawOnSheet(page, createLine({x: 110, y: 180}, {x: 110, y: 260}, 2));
+  await drawOnPage(page, createLine({x: 110, y: 180}, {x: 110, y: 260}, 2));
   await expect(getInkPaths(page)).toHaveCount(0);
 });
 
 test('ink has no seam between tiles at a fractional scale', async ({page}) => {
   await openBlankPage(page, {size: 'tabletLandscape'});
   await drawRow(page, 316, {pressure: 1});
-  const pixels = await readSheetPixels(page, {
+  const pixels = await readPagePixels(page, {
     x: 110,
     y: 316,
     width: 180,

@@ -9,7 +9,7 @@ import {
   toWindowPoints,
 } from '../support';
 
-export const getSheet = page => page.getByTestId('editor-page');
+export const getEditorPage = page => page.getByTestId('editor-page');
 
 /** Opens a new page, on a tablet unless `size` says otherwise, with `settings` stored. */
 export async function openBlankPage(
@@ -25,29 +25,29 @@ export async function openBlankPage(
     await reloadApp(page);
   }
   await getButton(page, 'New page').first().click();
-  await expect(getSheet(page)).toBeVisible();
+  await expect(getEditorPage(page)).toBeVisible();
 }
 
-/** Draws through `points`, given from the sheet's top left. */
-export async function drawOnSheet(page, points) {
-  await drawStroke(page, await toWindowPoints(getSheet(page), points));
+/** Draws through `points`, given from the page's top left. */
+export async function drawOnPage(page, points) {
+  await drawStroke(page, await toWindowPoints(getEditorPage(page), points));
 }
 
 export function drawRow(page, y, {pressure, left = 100} = {}) {
-  return drawOnSheet(
+  return drawOnPage(
     page,
     createLine({x: left, y, pressure}, {x: left + 200, y}),
   );
 }
 
-/** Reads the pixels of `clip`, given from the sheet's top left. */
-export async function readSheetPixels(page, clip) {
+/** Reads the pixels of `clip`, given from the page's top left. */
+export async function readPagePixels(page, clip) {
   const {x, y} = await getPageBox(page);
   return readPixels(page, {...clip, x: x + clip.x, y: y + clip.y});
 }
 
 export function getInkPaths(page) {
-  return getSheet(page).getByTestId('page-ink').locator('path');
+  return getEditorPage(page).getByTestId('page-ink').locator('path');
 }
 
 export function getBrightness({red, green, blue}) {

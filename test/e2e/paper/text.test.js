@@ -1,5 +1,5 @@
 import {getPageBox, getRadio} from '../editor/support';
-import {getBrightness, getSheet, openBlankPage} from './support';
+import {getBrightness, getEditorPage, openBlankPage} from './support';
 import {dragFinger, expect, readPixels, test} from '../support';
 
 const getInput = page => page.getByRole('textbox', {name: 'Page text'});
@@ -104,7 +104,7 @@ test('a narrower window scales the text without rewrapping it', async ({
   await typeText(page, 'a heron standing very still '.repeat(20));
   await getRadio(page, 'Ink').click();
   const getTextHeight = () =>
-    getSheet(page)
+    getEditorPage(page)
       .getByTestId('page-text')
       .evaluate(text => text.offsetHeight);
   const before = await getTextHeight();
@@ -126,7 +126,7 @@ test('a long paste in paragraphs has the same height in Ink mode', async ({
   });
   await getRadio(page, 'Ink').click();
   const lastBlock = await page.getByTestId('page-text').last().boundingBox();
-  const sheet = await getSheet(page).boundingBox();
+  const sheet = await getEditorPage(page).boundingBox();
   expect(lastBlock.y + lastBlock.height - sheet.y - top).toBeCloseTo(
     lineCount * 32,
     -1,

@@ -1,5 +1,6 @@
 import {TOOLS} from '../../../ink/tools';
 import {TOUCH_TARGET} from '../../../theme/tokens';
+import {clampToRange} from '../../paper/viewport';
 
 export const DISC_RADIUS = 110;
 const TOOL_RADIUS = 74;
@@ -12,9 +13,6 @@ const HIT_RADIUS = 44;
 function getOffset(radius, angle) {
   return {x: radius * Math.sin(angle), y: -radius * Math.cos(angle)};
 }
-
-const clamp = (value, minimum, maximum) =>
-  Math.max(minimum, Math.min(maximum, value));
 
 /**
  * Returns `{centre, items}` for a menu as close to `origin` as fits in `bounds`,
@@ -44,12 +42,14 @@ export function createRadialLayout({origin, bounds, colours}) {
     );
   const sideExtent = getExtent(item => item.x);
   const centre = {
-    x: clamp(origin.x, bounds.left + sideExtent, bounds.right - sideExtent),
-    y: clamp(
-      origin.y,
+    x: clampToRange(origin.x, [
+      bounds.left + sideExtent,
+      bounds.right - sideExtent,
+    ]),
+    y: clampToRange(origin.y, [
       bounds.top + getExtent(item => -item.y),
       bounds.bottom - getExtent(item => item.y),
-    ),
+    ]),
   };
   return {centre, items};
 }

@@ -77,11 +77,13 @@ export function useRadialMenu(openEntry) {
 /** Returns the gesture that opens the menu on a long press and follows its drag. */
 export function useRadialMenuLongPress(openEntry) {
   const {openMenu, updateDrag, endDrag} = useRadialMenu(openEntry);
-  const guard = usePalmGuard();
+  const guardPress = usePalmGuard();
   return usePanGesture({
     disableReanimated: true,
     activateAfterLongPress: LONG_PRESS_DURATION_MS,
-    onActivate: guard(event => openMenu(getPosition(event), {isHeld: true})),
+    onActivate: guardPress(event =>
+      openMenu(getPosition(event), {isHeld: true}),
+    ),
     onUpdate: event => {
       const distance = Math.hypot(event.translationX, event.translationY);
       if (distance >= MIN_DRAG_DISTANCE) {
