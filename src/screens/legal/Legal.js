@@ -3,15 +3,10 @@ import {ScrollScreen} from '../../components/controls/screen';
 import {Text} from '../../components/controls/text';
 import {BackHeader} from '../../components/header/back_header';
 import {SPACING} from '../../theme/tokens';
-import {ACKNOWLEDGEMENTS} from './acknowledgements';
 import {PRIVACY_POLICY} from './privacy_policy';
 import {TERMS_OF_USE} from './terms_of_use';
 
-const PAGES = {
-  acknowledgements: ACKNOWLEDGEMENTS,
-  privacy: PRIVACY_POLICY,
-  terms: TERMS_OF_USE,
-};
+const PAGES = {privacy: PRIVACY_POLICY, terms: TERMS_OF_USE};
 
 /** The route's `page`, a key of PAGES. The text is bundled, so it opens offline. */
 export function LegalScreen({route}) {

@@ -53,9 +53,7 @@ export const SettingsScreen = observer(function SettingsView({navigation}) {
         />
         <Row
           label="Acknowledgements"
-          onPress={() =>
-            navigation.navigate('Legal', {page: 'acknowledgements'})
-          }
+          onPress={() => navigation.navigate('Acknowledgements')}
         />
       </Section>
     </ScrollScreen>
