@@ -5,14 +5,20 @@ export const LIGHT_COLOURS = {
   text: '#24211C',
   textSecondary: '#6B6457',
   border: '#E4DDCF',
+  backdrop: 'rgba(0, 0, 0, 0.4)',
   controlTrack: '#D5CCB9',
+  controlOutline: '#948B77',
   controlThumb: '#FFFFFF',
+  controlSelection: '#FFFFFF',
   accent: '#AE4C08',
   accentBackground: '#FBEBD9',
   onAccent: '#FFFFFF',
   danger: '#BA2F27',
   dangerBackground: '#FBE7E3',
   onDanger: '#FFFFFF',
+  notice: '#2E2A24',
+  onNotice: '#FAF7F1',
+  noticeAccent: '#FFB570',
 };
 
 export const DARK_COLOURS = {
@@ -22,14 +28,20 @@ export const DARK_COLOURS = {
   text: '#ECE8E0',
   textSecondary: '#A3A9B3',
   border: '#343E4C',
+  backdrop: 'rgba(0, 0, 0, 0.65)',
   controlTrack: '#4A5667',
+  controlOutline: '#8792A3',
   controlThumb: '#FFFFFF',
+  controlSelection: '#3B4657',
   accent: '#FFA24D',
   accentBackground: '#3A3026',
   onAccent: '#1A2029',
   danger: '#FF8F85',
   dangerBackground: '#40292C',
   onDanger: '#1A2029',
+  notice: '#3F4B5D',
+  onNotice: '#FAF7F1',
+  noticeAccent: '#FFB570',
 };
 
 export const FONTS = {

@@ -16,8 +16,12 @@ const PAIRS = [
   ),
   ['text', 'dangerBackground'],
   ['accent', 'dangerBackground'],
+  ['text', 'border'],
+  ['text', 'controlSelection'],
   ['onAccent', 'accent'],
   ['onDanger', 'danger'],
+  ['onNotice', 'notice'],
+  ['noticeAccent', 'notice'],
 ];
 
 describe.each([
@@ -29,4 +33,13 @@ describe.each([
       colord(colours[tone]).contrast(colours[background]),
     ).toBeGreaterThanOrEqual(4.5);
   });
+
+  test.each(['background', 'surface'])(
+    'a control’s outline on %s has AA contrast',
+    background => {
+      expect(
+        colord(colours.controlOutline).contrast(colours[background]),
+      ).toBeGreaterThanOrEqual(3);
+    },
+  );
 });

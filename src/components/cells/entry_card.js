@@ -86,11 +86,20 @@ export function EntryCard({entry, today, ...props}) {
 
 /** An entry summary as a page of a grid, `width` points wide. */
 export function EntryTile({entry, today, width, ...props}) {
+  const excerpt = formatEntryExcerpt(entry);
   return (
-    <Touchable aria-label={describeEntry(entry, today)} {...props}>
+    <Touchable
+      aria-label={describeEntry(entry, today)}
+      accessibilityHint={excerpt}
+      {...props}>
       <EntryThumbnail thumbnail={entry.thumbnail} width={width} />
       <View style={styles.tileText}>
-        <EntryDetails entry={entry} today={today} hasIcon={false} />
+        <EntryDetails
+          entry={entry}
+          today={today}
+          excerpt={excerpt}
+          hasIcon={false}
+        />
       </View>
     </Touchable>
   );

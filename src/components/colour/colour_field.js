@@ -4,17 +4,24 @@ import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {LIGHT_COLOURS, RADII, SHADOWS} from '../../theme/tokens';
 
 const THUMB_SIZE = 28;
-const ADJUSTMENTS = {increment: 0.05, decrement: -0.05};
-const ACCESSIBILITY_ACTIONS = Object.keys(ADJUSTMENTS).map(name => ({name}));
+const ADJUSTMENTS = {
+  increment: {x: 0.05, y: 0},
+  decrement: {x: -0.05, y: 0},
+  moveUp: {x: 0, y: -0.05},
+  moveDown: {x: 0, y: 0.05},
+};
 
 const clampFraction = value => Math.min(1, Math.max(0, value));
 
 /**
  * A draggable thumb over `children`. `position` is `{x, y}`, each from 0 to 1.
- * Screen readers adjust `x`.
+ * Screen readers adjust `x`, and `y` through actions labelled `upLabel` and
+ * `downLabel`.
  */
 export function ColourField({
   label,
+  upLabel,
+  downLabel,
   position,
   thumbColour,
   onChange,
@@ -31,9 +38,19 @@ export function ColourField({
   }
 
   function adjustThumb({nativeEvent}) {
-    const x = clampFraction(position.x + ADJUSTMENTS[nativeEvent.actionName]);
-    onChange({...position, x});
+    const {x, y} = ADJUSTMENTS[nativeEvent.actionName];
+    onChange({
+      x: clampFraction(position.x + x),
+      y: clampFraction(position.y + y),
+    });
   }
+
+  const actions = [
+    {name: 'increment'},
+    {name: 'decrement'},
+    upLabel && {name: 'moveUp', label: upLabel},
+    downLabel && {name: 'moveDown', label: downLabel},
+  ].filter(Boolean);
 
   const gesture = usePanGesture({
     minDistance: 0,
@@ -57,7 +74,7 @@ export function ColourField({
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={Math.round(position.x * 100)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={actions}
         onAccessibilityAction={adjustThumb}
         onLayout={event => setSize(event.nativeEvent.layout)}
         style={style}>

@@ -18,6 +18,8 @@ export function ColourMixer({hsv, onChange}) {
     <View style={styles.mixer}>
       <ColourField
         label="Shade"
+        upLabel="Lighter"
+        downLabel="Darker"
         position={{x: hsv.s / 100, y: 1 - hsv.v / 100}}
         thumbColour={colord(hsv).toHex()}
         onChange={({x, y}) => onChange({...hsv, s: x * 100, v: (1 - y) * 100})}

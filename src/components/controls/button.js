@@ -12,11 +12,12 @@ const TONES = {
   danger: 'onDanger',
 };
 
-/** `variant` is 'primary', 'secondary', 'plain' or 'danger'. `isScaleLimited` is as for Text. */
+/** `variant` is 'primary', 'secondary', 'plain' or 'danger'. `tone` and `isScaleLimited` are as for Text. */
 export function Button({
   label,
   icon,
   variant = 'primary',
+  tone = TONES[variant],
   isBusy = false,
   isScaleLimited = false,
   onPress,
@@ -25,7 +26,6 @@ export function Button({
 }) {
   const styles = useStyles();
   const {colours} = useTheme();
-  const tone = TONES[variant];
   return (
     <Touchable
       aria-label={label}
@@ -59,7 +59,7 @@ const useStyles = createStylesHook(colours => ({
   },
   label: {flexShrink: 1, textAlign: 'center'},
   primary: {backgroundColor: colours.accent},
-  secondary: {backgroundColor: colours.surfaceInset},
+  secondary: {backgroundColor: colours.border},
   plain: {paddingHorizontal: SPACING.md},
   danger: {backgroundColor: colours.danger},
 }));

@@ -12,7 +12,7 @@ export function MessageState({icon, illustration, title, message, children}) {
   const styles = useStyles();
   return (
     <View style={styles.state}>
-      {illustration}
+      {illustration && <View style={styles.illustration}>{illustration}</View>}
       {icon && (
         <View style={styles.badge}>
           <Icon icon={icon} size={28} tone="accent" />
@@ -49,12 +49,13 @@ const useStyles = createStylesHook(colours => ({
     gap: SPACING.sm,
     padding: SPACING.xl,
   },
+  illustration: {marginBottom: SPACING.md},
   badge: {
     padding: 18,
     marginBottom: SPACING.sm,
     borderRadius: RADII.pill,
     backgroundColor: colours.accentBackground,
   },
-  text: {maxWidth: 340, textAlign: 'center'},
+  text: {maxWidth: 400, textAlign: 'center'},
   actions: {marginTop: SPACING.md, gap: SPACING.sm},
 }));

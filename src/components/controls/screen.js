@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStylesHook} from '../../theme/theme';
@@ -11,15 +12,25 @@ export function Screen({style, ...props}) {
   return <View style={[styles.screen, padding, style]} {...props} />;
 }
 
-/** A Screen with a fixed `header` above one scrolling column of readable width. */
-export function ScrollScreen({header, children}) {
+/**
+ * A Screen with a fixed `header` above one scrolling column of readable width.
+ * With `isHeaderWide`, the header spans the window instead of the column.
+ */
+export function ScrollScreen({header, isHeaderWide = false, children}) {
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <Screen>
-      <View style={styles.column}>{header}</View>
+      <View style={[styles.header, isScrolled && styles.scrolledHeader]}>
+        <View style={!isHeaderWide && styles.column}>{header}</View>
+      </View>
       <ScrollView
         tabIndex={0}
+        scrollEventThrottle={16}
+        onScroll={({nativeEvent}) =>
+          setIsScrolled(nativeEvent.contentOffset.y > 0)
+        }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.column,
@@ -34,6 +45,8 @@ export function ScrollScreen({header, children}) {
 
 const useStyles = createStylesHook(colours => ({
   screen: {flex: 1, backgroundColor: colours.background},
+  header: {borderBottomWidth: 1, borderColor: 'transparent'},
+  scrolledHeader: {borderColor: colours.border},
   column: {width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center'},
   content: {
     flexGrow: 1,

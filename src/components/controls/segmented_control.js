@@ -61,6 +61,9 @@ const useStyles = createStylesHook(colours => ({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.control,
   },
-  selectedFace: {backgroundColor: colours.surface, boxShadow: SHADOWS.raised},
+  selectedFace: {
+    backgroundColor: colours.controlSelection,
+    boxShadow: SHADOWS.raised,
+  },
   label: {fontSize: 14},
 }));

@@ -25,10 +25,13 @@ export const Snackbar = observer(function SnackbarView() {
   return (
     <View style={[styles.container, {bottom}]}>
       <View role="status" style={styles.snackbar}>
-        <Text style={styles.message}>{message}</Text>
+        <Text tone="onNotice" style={styles.message}>
+          {message}
+        </Text>
         {action && (
           <Button
             variant="plain"
+            tone="noticeAccent"
             isScaleLimited
             label={action.label}
             onPress={() => notices.runAction()}
@@ -54,10 +57,8 @@ const useStyles = createStylesHook(colours => ({
     alignItems: 'center',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
-    borderWidth: 1,
-    borderColor: colours.border,
     borderRadius: RADII.card,
-    backgroundColor: colours.surface,
+    backgroundColor: colours.notice,
     boxShadow: SHADOWS.floating,
   },
   message: {flex: 1, paddingVertical: 14, paddingRight: SPACING.md},

@@ -43,6 +43,6 @@ const useStyles = createStylesHook(colours => ({
     height: 30,
     borderWidth: 1,
     borderRadius: RADII.pill,
-    borderColor: colours.controlTrack,
+    borderColor: colours.controlOutline,
   },
 }));

@@ -3,23 +3,26 @@ import {createStylesHook, useTheme} from '../../theme/theme';
 import {FONTS, MAX_FONT_SCALES, RADII, SPACING} from '../../theme/tokens';
 import {Text} from './text';
 
-/** A labelled input with its `error` below it. */
-export function TextField({label, error, style, ...props}) {
+/** A labelled input with `children` beside it and its `error` below. */
+export function TextField({label, error, children, ...props}) {
   const styles = useStyles();
   const {colours} = useTheme();
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <Text variant="caption" tone="textSecondary">
         {label}
       </Text>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={colours.textSecondary}
-        selectionColor={colours.accent}
-        maxFontSizeMultiplier={MAX_FONT_SCALES.body}
-        style={[styles.input, error && styles.invalidInput]}
-        {...props}
-      />
+      <View style={styles.row}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colours.textSecondary}
+          selectionColor={colours.accent}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.body}
+          style={[styles.input, error && styles.invalidInput]}
+          {...props}
+        />
+        {children}
+      </View>
       {error ? (
         <Text role="alert" variant="caption" tone="danger">
           {error}
@@ -31,12 +34,15 @@ export function TextField({label, error, style, ...props}) {
 
 const useStyles = createStylesHook(colours => ({
   field: {gap: SPACING.xs},
+  row: {flexDirection: 'row', gap: SPACING.md},
   input: {
+    flex: 1,
+    minWidth: 0,
     minHeight: 48,
     paddingHorizontal: SPACING.md,
     borderWidth: 1,
     borderRadius: RADII.control,
-    borderColor: colours.controlTrack,
+    borderColor: colours.controlOutline,
     backgroundColor: colours.surface,
     color: colours.text,
     fontFamily: FONTS.sans,

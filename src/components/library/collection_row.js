@@ -5,12 +5,13 @@ import {Icon} from '../controls/icon';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
 
-/** A collection in the sidebar or a sheet. `entryCount` is optional. */
+/** A collection in the sidebar or a sheet. `entryCount` is optional; `isScaleLimited` is as for Text. */
 export function CollectionRow({
   name,
   icon,
   entryCount,
   isSelected,
+  isScaleLimited,
   style,
   ...props
 }) {
@@ -27,7 +28,12 @@ export function CollectionRow({
       style={[styles.row, isSelected && styles.selectedRow, style]}
       {...props}>
       <Icon icon={icon} tone={tone} />
-      <Text variant="label" tone={tone} numberOfLines={1} style={styles.name}>
+      <Text
+        variant="label"
+        tone={tone}
+        numberOfLines={2}
+        isScaleLimited={isScaleLimited}
+        style={styles.name}>
         {name}
       </Text>
       {entryCount > 0 && (

@@ -2,7 +2,8 @@ import Folder from 'lucide-react-native/icons/folder';
 import Inbox from 'lucide-react-native/icons/inbox';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
-import {useIsShort} from '../../theme/theme';
+import {useWindowDimensions} from 'react-native';
+import {SHORT_HEIGHT} from '../../theme/tokens';
 import {ALL_PAGES, TRASH, UNFILED} from '../../utils/collections';
 import {RETENTION_DAYS} from '../../utils/retention';
 import {Button} from '../controls/button';
@@ -10,7 +11,9 @@ import {MessageState} from '../controls/message_state';
 import {FirstPageIllustration} from '../paper/first_page_illustration';
 
 export function EmptyCollection({collectionId, onNewPage}) {
-  const isShort = useIsShort();
+  const {height, fontScale} = useWindowDimensions();
+  // The illustration would push New page out of view.
+  const isShort = height / fontScale < SHORT_HEIGHT;
   switch (collectionId) {
     case ALL_PAGES:
       return (

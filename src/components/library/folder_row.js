@@ -41,6 +41,7 @@ export function FolderRow({folder, index, isLast, isEditing, ...props}) {
           aria-label={`Rename ${name}`}
           name={name}
           icon={Pencil}
+          isScaleLimited
           onPress={renameFolder}
           style={styles.name}
         />

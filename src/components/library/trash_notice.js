@@ -29,7 +29,11 @@ export function TrashNotice({margin}) {
         styles.notice,
         {paddingLeft: margin, paddingRight: margin - SPACING.md},
       ]}>
-      <Text variant="caption" tone="textSecondary" style={styles.text}>
+      <Text
+        variant="caption"
+        tone="textSecondary"
+        isScaleLimited
+        style={styles.text}>
         Entries are kept here for {RETENTION_DAYS} days.
       </Text>
       <Button

@@ -1,5 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {View} from 'react-native';
 import {createStylesHook} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 import {Card} from '../controls/card';
@@ -29,12 +30,10 @@ export function PlanOption({product, isSelected, onPress}) {
         size={22}
         tone={isSelected ? 'accent' : 'textSecondary'}
       />
-      <Text variant="button" style={styles.name}>
-        {name}
-      </Text>
-      <Text variant="label" style={styles.price}>
-        {price}
-      </Text>
+      <View style={styles.labels}>
+        <Text variant="button">{name}</Text>
+        <Text variant="label">{price}</Text>
+      </View>
     </Card>
   );
 }
@@ -55,6 +54,12 @@ const useStyles = createStylesHook(colours => ({
     paddingHorizontal: SPACING.lg - 1,
     paddingVertical: SPACING.sm - 1,
   },
-  name: {flexGrow: 1},
-  price: {flexShrink: 1, textAlign: 'right'},
+  // With large text, the price wraps below the name.
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 }));

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import {View} from 'react-native';
 import {createStylesHook} from '../../theme/theme';
 import {FONTS, RADII, SPACING} from '../../theme/tokens';

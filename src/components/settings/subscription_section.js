@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {format} from 'date-fns/format';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import Leaf from 'lucide-react-native/icons/leaf';
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
 import {useStores} from '../../stores/stores_context';
@@ -54,7 +53,6 @@ export const SubscriptionSection = observer(function SubscriptionSectionView() {
   return (
     <Section title="Subscription">
       <Row
-        icon={Leaf}
         label={planName ? `Dayleaf Plus · ${planName}` : 'Dayleaf Plus'}
         detail={describeStatus(subscription)}
       />
@@ -64,6 +62,7 @@ export const SubscriptionSection = observer(function SubscriptionSectionView() {
       {!isEntitled && (
         <Row
           label="Restore purchases"
+          tone="accent"
           detail={activity === 'restore' && 'Asking the store…'}
           trailingIcon={null}
           disabled={activity !== null}

@@ -6,7 +6,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {useStores} from '../../stores/stores_context';
 import {createStylesHook} from '../../theme/theme';
-import {RADII, SPACING} from '../../theme/tokens';
+import {RADII} from '../../theme/tokens';
 import {parseHexColour} from '../../utils/parse_hex_colour';
 import {MAX_CUSTOM_COLOURS} from '../../utils/settings_schema';
 import {SwatchGroup} from '../colour/colour_choices';
@@ -101,34 +101,28 @@ export const ColourPickerSheet = observer(function ColourPickerView({payload}) {
         onChange={colour => changeSelection(createSelection(colour))}
       />
       <ColourMixer hsv={selection.hsv} onChange={changeHsv} />
-      <View style={styles.hexRow}>
-        <TextField
-          label="Hex code"
-          value={selection.hexText}
-          error={error}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="done"
-          onChangeText={changeHexText}
-          onSubmitEditing={confirmColour}
-          style={styles.hexField}
-        />
+      <TextField
+        label="Hex code"
+        value={selection.hexText}
+        error={error}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+        onChangeText={changeHexText}
+        onSubmitEditing={confirmColour}>
+        {' '}
         <View style={[styles.sample, {backgroundColor: selection.colour}]} />
-      </View>
+      </TextField>
       <CustomColourButton colour={selection.colour} />
     </Sheet>
   );
 });
 
 const useStyles = createStylesHook(colours => ({
-  hexRow: {flexDirection: 'row', gap: SPACING.md},
-  hexField: {flex: 1},
   sample: {
     width: 96,
-    height: 48,
-    marginTop: 22,
     borderWidth: 1,
     borderRadius: RADII.control,
-    borderColor: colours.controlTrack,
+    borderColor: colours.controlOutline,
   },
 }));

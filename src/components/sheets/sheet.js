@@ -9,7 +9,7 @@ import ActionSheet, {
 } from 'react-native-actions-sheet';
 import {LegacyScrollView} from 'react-native-gesture-handler';
 import {useStores} from '../../stores/stores_context';
-import {createStylesHook} from '../../theme/theme';
+import {createStylesHook, useTheme} from '../../theme/theme';
 import {RADII, SPACING} from '../../theme/tokens';
 import {Banner} from '../controls/banner';
 import {IconButton} from '../controls/icon_button';
@@ -75,6 +75,7 @@ export function Sheet({
   ...props
 }) {
   const styles = useStyles();
+  const {colours} = useTheme();
   const closeSheet = useCloseSheet();
   const {lock} = useStores();
   const isOpening = useIsOpening();
@@ -87,7 +88,8 @@ export function Sheet({
       onRequestClose={requestClose}
       // A sheet is a separate window, above the lock screen.
       onOpen={() => lock.isLocked && closeSheet()}
-      defaultOverlayOpacity={0.4}
+      overlayColor={colours.backdrop}
+      defaultOverlayOpacity={1}
       backdropProps={{'aria-hidden': true, tabIndex: -1}}
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
@@ -106,7 +108,10 @@ export function Sheet({
       {isScrollable ? (
         <SheetScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+          contentContainerStyle={[
+            styles.content,
+            footer && styles.contentAboveFooter,
+          ]}>
           {children}
         </SheetScrollView>
       ) : (
@@ -147,7 +152,9 @@ const useStyles = createStylesHook(colours => ({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.lg,
   },
+  contentAboveFooter: {paddingBottom: SPACING.xs},
   footer: {
+    paddingTop: SPACING.md,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,

@@ -54,7 +54,7 @@ export const PaywallScreen = observer(function PaywallView({
   );
 
   return (
-    <ScrollScreen header={header}>
+    <ScrollScreen header={header} isHeaderWide>
       <View style={[styles.content, !isCompact && styles.wideContent]}>
         <View style={styles.offer}>
           <View style={styles.titles}>

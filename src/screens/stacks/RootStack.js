@@ -1,5 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useTheme} from '../../theme/theme';
 import {EditorScreen} from '../editor/Editor';
 import {LegalScreen} from '../legal/Legal';
@@ -9,7 +10,6 @@ import {TabNavigator} from './TabNavigator';
 
 // The back swipe would close the editor on a rightward stroke.
 const EDITOR_OPTIONS = {gestureEnabled: false};
-const PAYWALL_OPTIONS = {animation: 'slide_from_bottom'};
 const DOCUMENT_TITLE = {enabled: false};
 
 function createNavigationTheme({isDark, colours}) {
@@ -30,6 +30,7 @@ function createNavigationTheme({isDark, colours}) {
 export function RootStack() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const paywallAnimation = useReducedMotion() ? 'fade' : 'slide_from_bottom';
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
@@ -42,7 +43,7 @@ export function RootStack() {
         <Stack.Screen
           name="Paywall"
           component={PaywallScreen}
-          options={PAYWALL_OPTIONS}
+          options={{animation: paywallAnimation}}
         />
         <Stack.Screen name="Legal" component={LegalScreen} />
       </Stack.Navigator>

@@ -95,7 +95,7 @@ const useStyles = createStylesHook(colours => ({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.sm,
   },
-  compact: {width: '100%', maxWidth: 362, justifyContent: 'space-between'},
+  compact: {width: '100%', maxWidth: 420, justifyContent: 'space-between'},
   row: {flexDirection: 'row'},
   divider: {
     width: 1,

@@ -1,3 +1,5 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
@@ -74,6 +76,7 @@ export const EntryDetailsSheet = observer(function EntryDetailsSheetView({
         <Row
           label="Date"
           detail={formatLongDate(date, today)}
+          trailingIcon={isPickingDate ? ChevronUp : ChevronDown}
           aria-expanded={isDateFixed ? undefined : isPickingDate}
           onPress={isDateFixed ? undefined : toggleDatePicker}
         />

@@ -30,7 +30,7 @@ export const PageOverviewSheet = observer(function PageOverviewSheetView({
       title={formatCount(pageCount, 'page')}
       gestureEnabled={false}
       isScrollable={false}>
-      {pageCount > 1 && (
+      {pageCount > 1 && !query.error && (
         <Text variant="caption" tone="textSecondary" style={styles.hint}>
           Tap a page to open it. Hold and drag to move it.
         </Text>

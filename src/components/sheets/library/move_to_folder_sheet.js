@@ -30,10 +30,12 @@ export function MoveToFolderSheet({payload: {entryId}}) {
   const {folders, currentFolderId} = data ?? {folders: library.folders};
 
   async function moveEntry(folderId) {
-    if (folderId !== currentFolderId) {
-      await library.moveEntry(entryId, folderId);
+    if (
+      folderId === currentFolderId ||
+      (await library.moveEntry(entryId, folderId))
+    ) {
+      closeSheet();
     }
-    closeSheet();
   }
 
   async function moveToNewFolder() {
