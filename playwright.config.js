@@ -66,7 +66,9 @@ module.exports = defineConfig({
       name: 'accessibility',
       testDir: 'test/screenshots',
       testMatch: '*.js',
-      grep: /390x844|1180x820/,
+      grep: /@scanned/,
+      // Reaching every scene this way also tests Reduce Motion.
+      use: {contextOptions: {reducedMotion: 'reduce'}},
     },
     {
       name: 'screenshots',

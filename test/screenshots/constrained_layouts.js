@@ -74,3 +74,11 @@ captureLayouts('export', WEEK, async page => {
   await openTab(page, 'Settings');
   await page.getByRole('button', {name: 'Export all'}).click();
 });
+
+captureLayouts('colour_picker', {}, async page => {
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Custom ink colour');
+  await page.getByRole('textbox', {name: 'Hex code'}).fill('teal?');
+  await pressButton(page, 'Use this colour');
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+});

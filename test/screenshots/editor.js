@@ -15,11 +15,14 @@ import {
   squeezePen,
 } from '../e2e/support';
 
-/** Captures the sample journal's first entry after `prepareScene`. */
+const VARIANT = {isVariant: true};
+const WEEK_VARIANT = {...VARIANT, journal: 'week'};
+
+/** Captures the first entry of a week's journal after `prepareScene`. */
 function captureEditor(name, prepareScene, sceneOptions) {
   captureScreen(
     name,
-    {journal: 'sample', ...sceneOptions},
+    {journal: 'week', ...sceneOptions},
     async (page, options) => {
       await openFirstEntry(page);
       await prepareScene?.(page, options);
@@ -92,8 +95,10 @@ captureEditor('editor_overview', async (page, options) => {
   await getButton(page, 'Page 3').waitFor();
 });
 
-captureEditor('editor_versions_empty', page =>
-  chooseMenuItem(page, 'Earlier versions'),
+captureEditor(
+  'editor_versions_empty',
+  page => chooseMenuItem(page, 'Earlier versions'),
+  VARIANT,
 );
 
 captureEditor('editor_versions', showVersions);
@@ -104,13 +109,64 @@ captureEditor('editor_version_preview', async (page, options) => {
   await page.getByTestId('page-preview').waitFor();
 });
 
+captureEditor(
+  'editor_overview_failed',
+  async (page, options) => {
+    await setStandInState(page, 'disk', 'unreadable');
+    await runHeaderCommand(page, 'Page overview', options);
+    await page.getByText('The pages couldn’t be loaded').waitFor();
+  },
+  VARIANT,
+);
+
+captureEditor(
+  'editor_night_paper',
+  async page => {
+    await chooseMenuItem(page, 'Paper');
+    await getRadio(page, 'Night').click();
+    await getButton(page, 'Close').click();
+    await getButton(page, 'Close').waitFor({state: 'detached'});
+  },
+  VARIANT,
+);
+
+captureEditor('editor_long_title', undefined, {
+  ...VARIANT,
+  journal: 'overflow',
+});
+
+captureEditor(
+  'editor_details_large_text',
+  page => chooseMenuItem(page, 'Title and date'),
+  {
+    sizes: ['smallPhone'],
+    fontScale: 2,
+  },
+);
+
+captureScreen('editor_new_page', VARIANT, async page => {
+  await getButton(page, 'New page').click();
+  await getPageBox(page);
+});
+
+captureScreen('editor_loading', WEEK_VARIANT, async page => {
+  const cell = page.getByTestId('entry-cell').first();
+  await cell.waitFor();
+  // SQLite runs in a worker, which now receives no statement.
+  await page.evaluate(() => {
+    Worker.prototype.postMessage = () => {};
+  });
+  await cell.click();
+  await page.getByRole('progressbar', {name: 'Opening the page'}).waitFor();
+});
+
 captureEditor('editor_save_failed', async page => {
   await setStandInState(page, 'disk', 'full');
   await drawLineAt(page, 480);
   await page.getByRole('alert').waitFor();
 });
 
-captureScreen('editor_open_failed', {journal: 'sample'}, async page => {
+captureScreen('editor_open_failed', WEEK_VARIANT, async page => {
   const cell = page.getByTestId('entry-cell').first();
   await cell.waitFor();
   await setStandInState(page, 'disk', 'unreadable');
@@ -120,7 +176,7 @@ captureScreen('editor_open_failed', {journal: 'sample'}, async page => {
 
 /** Captures the editor on the Library's first entry after `sql` has run behind its back. */
 function captureAfterSql(name, sql, expectedText) {
-  captureScreen(name, {journal: 'sample'}, async page => {
+  captureScreen(name, WEEK_VARIANT, async page => {
     const cell = page.getByTestId('entry-cell').first();
     await cell.waitFor();
     await executeSql(page, sql);

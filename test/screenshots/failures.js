@@ -1,4 +1,5 @@
-import {captureScreen, setStandInState} from '../e2e/support';
+import {executeSql} from '../e2e/editor/support';
+import {captureScreen, reloadApp, setStandInState} from '../e2e/support';
 import {
   openCollection,
   searchFor,
@@ -7,7 +8,7 @@ import {
 import {crashScreen} from '../e2e/support/crash';
 import {pressButton} from '../e2e/support/prompts';
 
-const WEEK = {journal: 'week', sizes: ['phone', 'tabletLandscape']};
+const WEEK = {journal: 'week', isVariant: true};
 
 async function setDiskState(page, state) {
   await page.getByTestId('entry-cell').first().waitFor();
@@ -17,6 +18,13 @@ async function setDiskState(page, state) {
 captureScreen('launch_failure', {disk: 'unreadable'}, page =>
   page.getByText('Your journal couldn’t be opened').waitFor(),
 );
+
+captureScreen('launch_newer_version', {isVariant: true}, async page => {
+  await page.getByText('Your first page is waiting').waitFor();
+  await executeSql(page, 'PRAGMA user_version = 9999');
+  await reloadApp(page);
+  await page.getByText('Your journal needs a newer Dayleaf').waitFor();
+});
 
 captureScreen('crash', WEEK, (page, {allowConsoleError}) =>
   crashScreen(page, allowConsoleError),

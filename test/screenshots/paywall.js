@@ -1,7 +1,7 @@
 import {captureScreen, setStandInState} from '../e2e/support';
 import {openTab, pressButton} from '../e2e/support/prompts';
 
-const PHONE_AND_TABLET = {sizes: ['smallPhone', 'phone', 'tabletLandscape']};
+const VARIANT = {isVariant: true};
 
 async function openPaywall(page) {
   await openTab(page, 'Settings');
@@ -11,7 +11,7 @@ async function openPaywall(page) {
 
 captureScreen('paywall', {}, openPaywall);
 
-captureScreen('paywall_loading', PHONE_AND_TABLET, async page => {
+captureScreen('paywall_loading', VARIANT, async page => {
   await page.evaluate(() => {
     window.dayleaf.services.billing.getProducts = () => new Promise(() => {});
   });
@@ -23,7 +23,7 @@ for (const [purchase, message] of [
   ['pending', 'Prompts unlock as soon as'],
   ['refused', 'The store couldn’t complete that'],
 ]) {
-  const options = {...PHONE_AND_TABLET, purchase};
+  const options = {...VARIANT, purchase};
   captureScreen(`paywall_${purchase}`, options, async page => {
     await openPaywall(page);
     await pressButton(page, 'Buy annual plan');
@@ -31,7 +31,7 @@ for (const [purchase, message] of [
   });
 }
 
-captureScreen('paywall_nothing_to_restore', PHONE_AND_TABLET, async page => {
+captureScreen('paywall_nothing_to_restore', VARIANT, async page => {
   await openPaywall(page);
   await pressButton(page, 'Restore purchases');
   await page.getByText('No active subscription').waitFor();
@@ -39,7 +39,7 @@ captureScreen('paywall_nothing_to_restore', PHONE_AND_TABLET, async page => {
 
 captureScreen(
   'paywall_unreachable',
-  {...PHONE_AND_TABLET, billing: 'unreachable'},
+  {...VARIANT, billing: 'unreachable'},
   async page => {
     await openPaywall(page);
     await page.getByRole('button', {name: 'Try again'}).waitFor();
@@ -47,7 +47,7 @@ captureScreen(
 );
 
 for (const name of ['Terms', 'Privacy']) {
-  captureScreen(`legal_${name.toLowerCase()}`, {}, async page => {
+  captureScreen(`legal_${name.toLowerCase()}`, VARIANT, async page => {
     await openPaywall(page);
     await page.getByRole('link', {name, exact: true}).click();
     await page.getByRole('button', {name: 'Back'}).waitFor();
@@ -62,7 +62,7 @@ async function showSubscriptionSection(page) {
 }
 
 for (const entitlement of ['none', 'active', 'pending', 'expired']) {
-  const options = {sizes: ['phone', 'tablet'], entitlement};
+  const options = {...VARIANT, entitlement};
   captureScreen(
     `subscription_${entitlement}`,
     options,
@@ -72,7 +72,7 @@ for (const entitlement of ['none', 'active', 'pending', 'expired']) {
 
 captureScreen(
   'subscription_offline',
-  {sizes: ['phone'], entitlement: 'active'},
+  {...VARIANT, entitlement: 'active'},
   async page => {
     await showSubscriptionSection(page);
     await setStandInState(page, 'billing', 'unreachable');

@@ -1,5 +1,7 @@
 import {captureScreen, reloadApp, setStandInState} from '../e2e/support';
 
+const VARIANT = {isVariant: true};
+
 const openSettings = page => page.getByRole('tab', {name: 'Settings'}).click();
 
 captureScreen('settings', {}, openSettings);
@@ -9,7 +11,7 @@ captureScreen('settings_end', {}, async page => {
   await page.getByText('Dayleaf has no accounts').scrollIntoViewIfNeeded();
 });
 
-captureScreen('settings_night_paper', {}, async page => {
+captureScreen('settings_night_paper', VARIANT, async page => {
   await openSettings(page);
   await page.getByRole('radio', {name: 'Night'}).click();
   await page.getByRole('radio', {name: 'Grid'}).click();
@@ -36,8 +38,38 @@ captureScreen('locked', {}, async page => {
   await page.getByText('Dayleaf is locked').waitFor();
 });
 
-captureScreen('legal_acknowledgements', {sizes: ['phone']}, async page => {
+captureScreen(
+  'settings_recognition',
+  {...VARIANT, recognizerConsent: 'required', recognizer: 'unavailable'},
+  async page => {
+    await openSettings(page);
+    await page.getByRole('switch', {name: 'Search my handwriting'}).click();
+    await page.getByRole('button', {name: 'Turn on'}).click();
+    await page
+      .getByRole('switch', {name: 'Search my handwriting', checked: true})
+      .waitFor();
+  },
+);
+
+captureScreen('settings_custom_colours', VARIANT, async page => {
+  await openSettings(page);
+  await page.getByRole('button', {name: 'Widths and colours'}).click();
+  await page.getByRole('button', {name: 'Add a colour'}).click();
+  await page.getByRole('textbox', {name: 'Hex code'}).fill('#2A7F8E');
+  await page.getByRole('button', {name: 'Keep this colour'}).click();
+  await page.getByText('Tap one to remove it').waitFor();
+});
+
+async function openAcknowledgements(page) {
   await openSettings(page);
   await page.getByRole('button', {name: 'Acknowledgements'}).click();
   await page.getByText('Hershey Fonts').waitFor();
+}
+
+captureScreen('legal_acknowledgements', VARIANT, openAcknowledgements);
+
+captureScreen('legal_licence', VARIANT, async page => {
+  await openAcknowledgements(page);
+  await page.getByRole('button', {name: 'Literata'}).click();
+  await page.getByText('SIL OPEN FONT LICENSE').waitFor();
 });

@@ -7,10 +7,10 @@ import {
   turnSyncOn,
 } from '../e2e/sync/support';
 
-const SIZES = ['smallPhone', 'phone', 'tablet'];
+const VARIANT = {isVariant: true};
 
 function captureSection(name, options, reachState) {
-  captureScreen(`sync_${name}`, {sizes: SIZES, ...options}, async page => {
+  captureScreen(`sync_${name}`, {...VARIANT, ...options}, async page => {
     await reachState(page);
     await getSyncSwitch(page).evaluate(row =>
       row.scrollIntoView({block: 'center'}),
@@ -44,9 +44,13 @@ captureSection('newer_version', {}, async page => {
   await runStandInAction(page, 'sync.writeNewer');
   await turnSyncOn(page, 'Not up to date');
 });
+captureSection('damaged', {}, async page => {
+  await runStandInAction(page, 'sync.writeDamaged');
+  await turnSyncOn(page, 'Not up to date');
+});
 captureSection('account_changed', {}, switchAccount);
 
-captureScreen('sync_account_question', {sizes: SIZES}, async page => {
+captureScreen('sync_account_question', VARIANT, async page => {
   await switchAccount(page);
   await getSyncAction(page, 'Use this account').click();
   await page.getByRole('button', {name: 'Upload my journal'}).waitFor();

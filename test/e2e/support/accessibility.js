@@ -32,6 +32,8 @@ function findSmallTargets(page) {
     .evaluateAll(
       (controls, minSize) =>
         controls
+          // A snackbar may time out after the locator has matched it.
+          .filter(control => control.isConnected)
           .filter(
             ({offsetWidth, offsetHeight}) =>
               Math.min(offsetWidth, offsetHeight) < minSize,

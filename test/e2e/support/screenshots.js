@@ -6,6 +6,7 @@ import {test} from './fixtures';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../build/screenshots');
 const DEFAULT_SIZES = ['smallPhone', 'phone', 'tablet', 'tabletLandscape'];
+const SCANNED_SIZES = ['phone', 'tabletLandscape'];
 const COLOUR_SCHEMES = ['light', 'dark'];
 // Reanimated's springs run in JavaScript, where Playwright cannot observe them.
 const ANIMATION_DURATION_MS = 600;
@@ -20,6 +21,13 @@ function getImagePath(name, size, colourScheme) {
     name,
     `${formatSize(size)}_${colourScheme}.png`,
   );
+}
+
+function listScannedSizes(sizes, isVariant) {
+  const scannedSizes = SCANNED_SIZES.filter(size => sizes.includes(size));
+  return isVariant || scannedSizes.length === 0
+    ? [scannedSizes[0] ?? sizes[0]]
+    : scannedSizes;
 }
 
 /** Writes NAME.png, with a row of the screen's images for each colour scheme. */
@@ -56,18 +64,21 @@ async function writeContactSheet(browser, name) {
  * Declares a screen for `npm run screenshots` and the accessibility scan.
  * `showScreen(page, {size, isTablet, allowConsoleError})`
  * starts from the app opened with `options`, and returns once the screen is
- * visible. `sizes` are keys of SIZES.
+ * visible. `sizes` are keys of SIZES. With `isVariant`, for a state whose
+ * layout another scene covers, the scan runs at one size only.
  */
 export function captureScreen(
   name,
-  {sizes = DEFAULT_SIZES, ...options},
+  {sizes = DEFAULT_SIZES, isVariant = false, ...options},
   showScreen,
 ) {
   const isCapturing = () => test.info().project.name === 'screenshots';
+  const scannedSizes = listScannedSizes(sizes, isVariant);
 
   test.describe(name, () => {
     for (const size of sizes) {
-      test(formatSize(size), async ({page, allowConsoleError}) => {
+      const tag = scannedSizes.includes(size) ? '@scanned' : [];
+      test(formatSize(size), {tag}, async ({page, allowConsoleError}) => {
         await openApp(page, {...options, size});
         await showScreen(page, {
           size,
