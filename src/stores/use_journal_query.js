@@ -1,15 +1,18 @@
+import {NavigationContext} from '@react-navigation/native';
 import {getEnv} from 'mobx-state-tree';
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useContext, useEffect, useState} from 'react';
 import {useStores} from './stores_context';
 
 /**
  * Runs `query(session)`, which must be memoised, and again after each commit.
  * Returns `{data, error, retry}`; `data` is undefined until this query's first
- * result. With `isEnabled` false it keeps its last result and runs nothing, so
- * pass `useIsFocused()` from a screen that the editor can cover.
+ * result. It keeps its last result and runs nothing while `isEnabled` is false
+ * or its screen is covered, so it costs the editor's saves no time.
  */
 export function useJournalQuery(query, {isEnabled = true} = {}) {
   const {database} = getEnv(useStores());
+  // Undefined in a sheet. `useIsFocused` would render the caller on each blur.
+  const navigation = useContext(NavigationContext);
   const [result, setResult] = useState(null);
   const [attemptCount, setAttemptCount] = useState(0);
 
@@ -19,8 +22,10 @@ export function useJournalQuery(query, {isEnabled = true} = {}) {
     }
     let isCurrent = true;
     let isQueued = false;
+    let isDeferred = false;
     async function runQuery() {
-      if (isQueued) {
+      isDeferred = navigation?.isFocused() === false;
+      if (isQueued || isDeferred) {
         return;
       }
       isQueued = true;
@@ -39,11 +44,16 @@ export function useJournalQuery(query, {isEnabled = true} = {}) {
     }
     runQuery();
     const unsubscribe = database.subscribe(runQuery);
+    const removeFocusListener = navigation?.addListener(
+      'focus',
+      () => isDeferred && runQuery(),
+    );
     return () => {
       isCurrent = false;
       unsubscribe();
+      removeFocusListener?.();
     };
-  }, [database, query, isEnabled, attemptCount]);
+  }, [database, navigation, query, isEnabled, attemptCount]);
 
   const retry = useCallback(() => setAttemptCount(count => count + 1), []);
   const {data, error} = result?.query === query ? result : {};

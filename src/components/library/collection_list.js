@@ -27,16 +27,11 @@ import {FolderRow} from './folder_row';
  * All pages, Unfiled, Trash and the folders, for the sidebar and the phone's
  * sheet. Trash precedes the folders so that a long list does not hide it.
  */
-export const CollectionList = observer(function CollectionListView({
-  isVisible = true,
-  onSelect,
-}) {
+export const CollectionList = observer(function CollectionListView({onSelect}) {
   const {library} = useStores();
   const {folders} = library;
   const [isEditing, setIsEditing] = useState(false);
-  const {data: entryCounts} = useJournalQuery(countEntries, {
-    isEnabled: isVisible,
-  });
+  const {data: entryCounts} = useJournalQuery(countEntries);
 
   const getRowProps = collectionId => ({
     entryCount: entryCounts?.[collectionId],

@@ -1,4 +1,4 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {FlatList, View} from 'react-native';
 import {listAnniversaryEntries} from '../../database/queries/library_queries';
@@ -44,7 +44,6 @@ export function OnThisDay({today, margin}) {
   const styles = useStyles();
   const {data: entries = []} = useJournalQuery(
     useCallback(session => listAnniversaryEntries(session, today), [today]),
-    {isEnabled: useIsFocused()},
   );
   if (entries.length === 0) {
     return null;

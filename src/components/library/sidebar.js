@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -18,7 +17,6 @@ export const SIDEBAR_WIDTH = 320;
 export function Sidebar({today}) {
   const {library} = useStores();
   const {openDate, openCalendar} = useEntryNavigation();
-  const isFocused = useIsFocused();
   const {top, left} = useSafeAreaInsets();
   const styles = useStyles();
   return (
@@ -40,10 +38,7 @@ export function Sidebar({today}) {
         </ScreenHeader>
         <WeekStrip today={today} onSelectDate={openDate} />
         <View style={styles.collections}>
-          <CollectionList
-            isVisible={isFocused}
-            onSelect={library.openCollection}
-          />
+          <CollectionList onSelect={library.openCollection} />
         </View>
       </ScrollView>
     </View>

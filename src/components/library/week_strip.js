@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getWrittenDates} from '../../database/queries/library_queries';
@@ -18,7 +17,6 @@ export function WeekStrip({today, onSelectDate}) {
       session => getWrittenDates(session, firstDate, today),
       [firstDate, today],
     ),
-    {isEnabled: useIsFocused()},
   );
   return (
     <View style={styles.strip}>

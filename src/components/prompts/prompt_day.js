@@ -47,7 +47,7 @@ const DayContent = observer(function DayContentView({feed}) {
     session => getPromptDay(session, {source, date}),
     [source, date],
   );
-  const {data, error, retry} = useJournalQuery(query, {isEnabled: isFocused});
+  const {data, error, retry} = useJournalQuery(query);
 
   // Returning to the tab or the app also retries a failed request.
   useEffect(() => {
