@@ -126,6 +126,12 @@ describe('the entry list', () => {
     expect(library.isEmpty).toBe(false);
   });
 
+  test('is not empty while an announced entry is being saved', () => {
+    library.invalidate();
+
+    expect(library.isEmpty).toBe(false);
+  });
+
   test('is empty after reading a change that added nothing to it', async () => {
     await library.openCollection(TRASH);
     library.setVisible(false);

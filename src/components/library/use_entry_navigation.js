@@ -16,6 +16,8 @@ export function useEntryNavigation() {
       library.openCollection(ALL_PAGES);
     }
     const folderId = library.openFolder?.id ?? null;
+    // The user can return before the entry's first save has been committed.
+    library.invalidate();
     navigation.navigate('Editor', {newEntry: {date, folderId}});
   }
 

@@ -13,7 +13,7 @@ export const PagedList = types
     /** The `criteria` that `entries` were read with; null before the first read. */
     loadedCriteria: null,
     hasFailed: false,
-    /** Whether an entry changed while the list was hidden, after its last read. */
+    /** Set by `invalidate`, until the next read. */
     hasUnreadChanges: false,
   }))
   .views(self => ({
@@ -96,6 +96,12 @@ export const PagedList = types
         );
       },
 
+      /** Records that an entry has changed, or is about to, behind another screen. */
+      invalidate() {
+        isStale = true;
+        self.hasUnreadChanges = true;
+      },
+
       /** A hidden list reads nothing, so it costs the editor's saves no time. */
       setVisible(value) {
         isVisible = value;
@@ -110,8 +116,8 @@ export const PagedList = types
             isStale = true;
             if (isVisible) {
               self.refresh();
-            } else if (entryIds.length > 0 && !self.hasUnreadChanges) {
-              self.setState({hasUnreadChanges: true});
+            } else if (entryIds.length > 0) {
+              self.invalidate();
             }
           }),
         );
