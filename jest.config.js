@@ -19,7 +19,8 @@ module.exports = {
   modulePathIgnorePatterns: ['<rootDir>/(android|build|ios|server)/'],
   testMatch: ['<rootDir>/test/**/*.test.js'],
   testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
-  testTimeout: 30000,
+  // Only a guard against hangs: a cold Babel cache makes a first test slow.
+  testTimeout: 120000,
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',

@@ -11,6 +11,17 @@ function getTestPorts() {
   return getPorts({preview: firstPort, api: firstPort + 1});
 }
 
+/** A zone in which it is now about noon, so that no test meets midnight. */
+function getNoonTimeZone() {
+  // The names of the Etc zones invert the sign of their offsets.
+  const hourCount = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hourCount < 0 ? '' : '+'}${hourCount}`;
+}
+
+// Each worker evaluates this file again, and inherits the first choice.
+process.env.TEST_TIME_ZONE ??= getNoonTimeZone();
+process.env.TZ = process.env.TEST_TIME_ZONE;
+
 const ports = getTestPorts();
 
 const previewServer = {
@@ -56,6 +67,7 @@ module.exports = defineConfig({
     viewport: {width: 390, height: 844},
     hasTouch: true,
     locale: 'en-GB',
+    timezoneId: process.env.TZ,
     actionTimeout: 20000,
     screenshot: 'only-on-failure',
     launchOptions: {executablePath: findChromium()},

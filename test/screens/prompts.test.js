@@ -6,12 +6,8 @@ import {createPromptList} from '../support/prompt_fixtures';
 import {startPromptServer} from '../support/prompt_server';
 import {renderApp} from '../support/render_app';
 
-const WAIT_OPTIONS = {timeout: 10000};
-
 async function press(role, name) {
-  await fireEventAsync.press(
-    await screen.findByRole(role, {name}, WAIT_OPTIONS),
-  );
+  await fireEventAsync.press(await screen.findByRole(role, {name}));
 }
 
 async function showTab(name, {reply, ...states} = {}) {
@@ -47,7 +43,7 @@ test('a story credit opens its web address', async () => {
 
 test('a story credit with another scheme is plain text', async () => {
   await showStoryWithUrl('tel:5550100');
-  await screen.findByText('A. Sample, Example Observer', {}, WAIT_OPTIONS);
+  await screen.findByText('A. Sample, Example Observer');
   expect(screen.queryByRole('link', {name: /^Read the story/})).toBeNull();
 });
 

@@ -1,8 +1,8 @@
 import {captureScreen, runStandInAction, setStandInState} from '../e2e/support';
+import {openTab} from '../e2e/support/prompts';
 import {
   getSyncAction,
   getSyncSwitch,
-  openTab,
   syncNow,
   turnSyncOn,
 } from '../e2e/sync/support';

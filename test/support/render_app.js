@@ -1,9 +1,10 @@
-import {renderAsync, screen} from '@testing-library/react-native';
+import {configure, renderAsync, screen} from '@testing-library/react-native';
 import {createRegistry} from '../../dev/panel/registry';
 import App from '../../src/screens/App';
 import {createTestServices} from './test_services';
 
-const LAUNCH_TIMEOUT_MS = 10000;
+// The default of 1 s for findBy and waitFor is too short on a busy machine.
+configure({asyncUtilTimeout: 20000});
 
 /**
  * Renders the whole app, with the options of `createTestServices`, and waits
@@ -15,6 +16,6 @@ export async function renderApp({
 } = {}) {
   const services = createTestServices({registry, ...options});
   await renderAsync(<App services={services} />);
-  await screen.findAllByRole(/button|tab/, {}, {timeout: LAUNCH_TIMEOUT_MS});
+  await screen.findAllByRole(/button|tab/);
   return {services, registry};
 }

@@ -3,6 +3,7 @@ import {
   createLine,
   drawStroke,
   expect,
+  getRestingBox,
   openApp,
   reloadApp,
 } from '../support';
@@ -15,11 +16,6 @@ export const getRadio = (page, name) =>
 
 export const getMenuItem = (page, name) =>
   page.getByRole('menuitem', {name, exact: true});
-
-async function getRestingBox(locator) {
-  await (await locator.elementHandle()).waitForElementState('stable');
-  return locator.boundingBox();
-}
 
 export async function getCentre(locator) {
   const {x, y, width, height} = await getRestingBox(locator);

@@ -1,4 +1,6 @@
 /** Pen and finger input through the DevTools protocol, in window coordinates. */
+import {expect} from '@playwright/test';
+
 const LONG_PRESS_DURATION_MS = 700;
 const SAMPLE_INTERVAL_MS = 8;
 
@@ -21,11 +23,20 @@ export function createLine(start, end, stepCount = 16) {
   }));
 }
 
+/** Returns `locator`'s box once it has stopped moving, even if a render replaces its element. */
+export async function getRestingBox(locator) {
+  let box;
+  await expect(async () => {
+    await (await locator.elementHandle()).waitForElementState('stable');
+    box = await locator.boundingBox();
+    expect(box).not.toBeNull();
+  }).toPass({timeout: 30000});
+  return box;
+}
+
 /** Converts `points` from `locator`'s top left to window coordinates. */
 export async function toWindowPoints(locator, points) {
-  const element = await locator.elementHandle();
-  await element.waitForElementState('stable');
-  const origin = await locator.boundingBox();
+  const origin = await getRestingBox(locator);
   return points.map(point => ({
     ...point,
     x: origin.x + point.x,
@@ -124,8 +135,8 @@ export function pinchFingers(page, centre, {startDistance, endDistance}) {
 
 export async function longPressElement(locator) {
   const page = locator.page();
-  await locator.scrollIntoViewIfNeeded();
-  const {x, y, width, height} = await locator.boundingBox();
+  await locator.evaluate(element => element.scrollIntoView({block: 'nearest'}));
+  const {x, y, width, height} = await getRestingBox(locator);
   await pressFingers(page, [{x: x + width / 2, y: y + height / 2}]);
   // The page's own timer, so that a busy page still sees the whole duration.
   await page.evaluate(

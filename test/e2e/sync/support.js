@@ -1,12 +1,11 @@
 import {expect} from '../support';
+import {openTab} from '../support/prompts';
 
 export const getSyncSwitch = page =>
   page.getByRole('switch', {name: /^Sync with/});
 
 export const getSyncAction = (page, label) =>
   page.getByRole('button', {name: new RegExp(`^${label}`)});
-
-export const openTab = (page, name) => page.getByRole('tab', {name}).click();
 
 export const expectStatus = (page, text) =>
   expect(getSyncSwitch(page)).toContainText(text, {timeout: 30000});

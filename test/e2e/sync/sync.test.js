@@ -16,11 +16,11 @@ import {
   setStandInState,
   test,
 } from '../support';
+import {openTab} from '../support/prompts';
 import {
   expectStatus,
   getSyncAction,
   getSyncSwitch,
-  openTab,
   syncNow,
   turnSyncOn,
 } from './support';
