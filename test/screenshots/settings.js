@@ -68,6 +68,12 @@ async function openAcknowledgements(page) {
 
 captureScreen('legal_acknowledgements', VARIANT, openAcknowledgements);
 
+captureScreen(
+  'legal_acknowledgements_large_text',
+  {sizes: ['smallPhone'], fontScale: 2},
+  openAcknowledgements,
+);
+
 captureScreen('legal_licence', VARIANT, async page => {
   await openAcknowledgements(page);
   await page.getByRole('button', {name: 'Literata'}).click();

@@ -10,6 +10,8 @@ import {describePromptStatus, PromptStatus} from '../prompts/prompt_status';
 import {StoryCredit} from '../prompts/story_credit';
 import {EntryThumbnail} from './entry_thumbnail';
 
+export const LARGE_CARD_HEIGHT = 168;
+
 /** A prompt of `getPromptDay`. The credit's links lie outside its button. */
 export function PromptCard({prompt, status, onPress}) {
   const styles = useStyles();
@@ -68,7 +70,7 @@ export function PromptCard({prompt, status, onPress}) {
 
 const useStyles = createStylesHook(colours => ({
   card: {flexGrow: 1},
-  largeCard: {minHeight: 168},
+  largeCard: {minHeight: LARGE_CARD_HEIGHT},
   button: {flexGrow: 1, gap: SPACING.md},
   question: {flexGrow: 1, flexDirection: 'row', gap: SPACING.md},
   questionText: {flex: 1, gap: 6},

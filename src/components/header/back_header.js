@@ -15,6 +15,7 @@ export function BackHeader({title, children}) {
         <Text
           role="heading"
           variant="heading"
+          isScaleLimited
           numberOfLines={1}
           style={styles.title}>
           {title}

@@ -1,16 +1,18 @@
 import {View} from 'react-native';
-import {createStylesHook} from '../../theme/theme';
+import {createStylesHook, useIsCompact} from '../../theme/theme';
 import {RADII, SPACING} from '../../theme/tokens';
+import {LARGE_CARD_HEIGHT} from '../cells/prompt_card';
 import {Card} from '../controls/card';
 import {CardGrid} from './card_grid';
 
 /** The outlines of `count` prompt cards that are loading. */
 export function PromptPlaceholders({count}) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   return (
     <CardGrid accessible role="progressbar" aria-label="Loading prompts">
       {Array.from({length: count}, (_, index) => (
-        <Card key={index} style={styles.card}>
+        <Card key={index} style={[styles.card, !isCompact && styles.largeCard]}>
           <View style={[styles.line, styles.badge]} />
           <View style={styles.line} />
           <View style={[styles.line, styles.lastLine]} />
@@ -22,6 +24,7 @@ export function PromptPlaceholders({count}) {
 
 const useStyles = createStylesHook(colours => ({
   card: {gap: SPACING.md, padding: SPACING.lg},
+  largeCard: {minHeight: LARGE_CARD_HEIGHT, padding: SPACING.xl},
   line: {
     height: 14,
     borderRadius: RADII.pill,
