@@ -35,8 +35,10 @@ async function typeFolderName(page) {
 test('opens one sheet on a double tap', async ({page}) => {
   await openApp(page);
   await getButton(page, 'Calendar').evaluate(async element => {
+    // Started first, so that a slow render does not lengthen the interval.
+    const interval = new Promise(resolve => setTimeout(resolve, 100));
     element.click();
-    await new Promise(resolve => setTimeout(resolve, 100));
+    await interval;
     element.click();
   });
   await getButton(page, 'Close').click();
