@@ -1,9 +1,10 @@
 import {CentrelineBuilder, getMidpoint, getNodeBounds} from './centreline';
 import {getCellBounds, getCellKeys} from './grid';
-import {TILE_SIZE} from './page_ink';
 import {TOOL_FILLS} from './shapes';
 import {appendSample, createStrokeStyle, UNITS_PER_POINT} from './stroke';
 
+/** The side of the tiles in which segments are batched, in points on screen. */
+export const LIVE_TILE_SIZE = 128;
 const SEGMENT_NODE_COUNT = 16;
 const BATCH_SEGMENT_COUNT = 16;
 const GROUP_BATCH_COUNT = 16;
@@ -18,7 +19,7 @@ const GROUP_BATCH_COUNT = 16;
  * and the renderer skips the rest.
  */
 export class LiveStroke {
-  constructor(style, tileSize = TILE_SIZE) {
+  constructor(style, tileSize = LIVE_TILE_SIZE) {
     this.style = createStrokeStyle(style);
     this.tileSize = tileSize;
     this.samples = [];

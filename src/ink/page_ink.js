@@ -5,8 +5,8 @@ import {isStrokeHit} from './hit_test';
 import {memoiseByObject} from './memoise';
 import {isUnderInk} from './shapes';
 
-/** The side of a render tile, in page points. */
-export const TILE_SIZE = 128;
+/** The side of a render tile, in page points: two span a compact page. */
+export const TILE_SIZE = 196;
 const CHUNK_STROKE_COUNT = 16;
 // Subtracted from the drawing order of highlighters, so that they sort first.
 const UNDER_INK_OFFSET = 2 ** 30;
@@ -35,6 +35,7 @@ export class PageInk {
     this.strokeCount = 0;
     /** The greatest top edge of any stroke added, for getPageHeight. */
     this.lowestStrokeTop = 0;
+    this.initialStrokeCount = strokes.length;
     this.restore(strokes);
   }
 
@@ -106,6 +107,11 @@ export class PageInk {
     return this.tiles.get(tileKey) ?? NO_CHUNKS;
   }
 
+  /** Whether `chunk` holds ink, other than highlighter, added since construction. */
+  isRecent(chunk) {
+    return chunk.key >= this.initialStrokeCount;
+  }
+
   /** Calls `listener` when the tile changes. Returns the unsubscribe function. */
   subscribeToTile(tileKey, listener) {
     if (!this.tileListeners.has(tileKey)) {
@@ -154,7 +160,8 @@ export class PageInk {
       position === strokes.length &&
       (index === -1 ||
         position >= CHUNK_STROKE_COUNT ||
-        isUnderInk(strokes[0]) !== isUnderInk(stroke));
+        isUnderInk(strokes[0]) !== isUnderInk(stroke) ||
+        (order >= this.initialStrokeCount && !this.isRecent(chunks[index])));
     if (startsChunk) {
       chunks.splice(index + 1, 0, {key: order, strokes: [stroke]});
     } else {

@@ -56,6 +56,18 @@ test('drops a stroke that never touches the page', () => {
   expect(ink.strokeCount).toBe(0);
 });
 
+test('the bounds of the tail change only when the tail leaves them', () => {
+  const input = new InkInput();
+  const pageBounds = {left: 0, top: 0, right: 390, bottom: 700};
+  input.begin({ink: new PageInk(), tool: PEN, pageBounds});
+  const [first, near, far] = [100, 105, 300].map(x => {
+    input.addPoints([{x, y: 100, pressure: 0.5, t: x}]);
+    return input.getPreview().tailBounds;
+  });
+  expect(near).toBe(first);
+  expect(far.right).toBeGreaterThan(300);
+});
+
 test('drops a stroke that the system cancels at once', () => {
   const {input, ink} = beginContact();
   input.cancel();

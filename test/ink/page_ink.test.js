@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {getCellKey} from '../../src/ink/grid';
 import {isStrokeHit} from '../../src/ink/hit_test';
 import {PageInk} from '../../src/ink/page_ink';
+import {sortForDrawing} from '../../src/ink/shapes';
 import {createStroke} from '../../src/ink/stroke';
 import {
   createLinePoints,
@@ -31,6 +32,24 @@ test('restores removed strokes in their original order', () => {
       ink.restore(removed);
       expect(ink.getStrokes()).toEqual(strokes);
       expect(getTileStrokes(ink)).toEqual(strokes);
+    }),
+    {...PROPERTY_OPTIONS, numRuns: 20},
+  );
+});
+
+test('a tile keeps the drawing order through any removals and restorations', () => {
+  const strokes = Array.from({length: 60}, (_, index) =>
+    createRowStroke(20 + index, index % 5 === 0 ? {tool: 'highlighter'} : {}),
+  );
+  const edit = fc.tuple(fc.boolean(), fc.shuffledSubarray(strokes));
+  fc.assert(
+    fc.property(fc.array(edit, {maxLength: 6}), edits => {
+      const ink = new PageInk(strokes.slice(0, 30));
+      ink.restore(strokes.slice(30));
+      for (const [isRemoval, editedStrokes] of edits) {
+        ink[isRemoval ? 'remove' : 'restore'](editedStrokes);
+      }
+      expect(getTileStrokes(ink)).toEqual(sortForDrawing(ink.getStrokes()));
     }),
     {...PROPERTY_OPTIONS, numRuns: 20},
   );

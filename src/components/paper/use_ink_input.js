@@ -3,7 +3,7 @@ import {PointerType, usePanGesture} from 'react-native-gesture-handler';
 
 import {getPageBounds} from '../../ink/bounds';
 import {InkInput} from '../../ink/ink_input';
-import {TILE_SIZE} from '../../ink/page_ink';
+import {LIVE_TILE_SIZE} from '../../ink/live_stroke';
 import {DEFAULT_WIDTHS} from '../../ink/tools';
 import {revertPalmSlide} from './use_camera';
 import {getVisibleBounds} from './viewport';
@@ -51,7 +51,7 @@ export function useInkInput({
           : contactTool,
       pageBounds: getPageBounds(page),
       visibleBounds: getVisibleBounds(viewport, position),
-      tileSize: TILE_SIZE / Math.max(1, position.scale),
+      tileSize: LIVE_TILE_SIZE / Math.max(1, position.scale),
       onStroke: stroke => onStroke(stroke, page.id),
       onErase: strokes => onErase(strokes, page.id),
     });

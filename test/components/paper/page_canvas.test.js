@@ -1,5 +1,6 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import Svg from 'react-native-svg';
 
 import {PageCanvas} from '../../../src/components/paper/page_canvas';
 import {PageInk} from '../../../src/ink/page_ink';
@@ -92,6 +93,16 @@ test('does not redraw committed ink while the stylus moves', () => {
   expect(getInkShapes).not.toHaveBeenCalled();
   sendSamples('end');
   expect(getInkShapes).toHaveBeenCalledTimes(1);
+});
+
+test('a finished stroke is drawn apart from the stored ink of its tile', () => {
+  renderCanvas({ink: new PageInk([createRowStroke(50)])});
+  const storedSvg = screen.UNSAFE_getByType(Svg);
+  const storedProps = storedSvg.props;
+  sendSamples('begin', SAMPLES);
+  sendSamples('end');
+  expect(screen.UNSAFE_getAllByType(Svg)).toHaveLength(2);
+  expect(storedSvg.props).toBe(storedProps);
 });
 
 test('the eraser end of the stylus erases while the pen is selected', () => {
