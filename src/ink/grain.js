@@ -19,7 +19,7 @@ const MAX_STREAKS_PER_CURVE = 400;
  * on every draw.
  */
 export function createGrainPath(nodes) {
-  let path = '';
+  const commands = [];
   let state = 1;
 
   // The Park-Miller generator; returns a number from -1 to 1.
@@ -62,9 +62,11 @@ export function createGrainPath(nodes) {
       const apexY = round(alongX * thickness);
       const firstX = round(x - alongY * offset) - halfX;
       const firstY = round(y + alongX * offset) - halfY;
-      path += `M${firstX} ${firstY}l${2 * halfX} ${2 * halfY}`;
-      path += `l${apexX - halfX} ${apexY - halfY}z`;
+      commands.push(
+        `M${firstX} ${firstY}l${2 * halfX} ${2 * halfY}`,
+        `l${apexX - halfX} ${apexY - halfY}z`,
+      );
     }
   });
-  return path;
+  return commands.join('');
 }

@@ -44,7 +44,8 @@ function formatCap(fromX, fromY, toX, toY) {
  * itself.
  */
 export function createOutlinePath(nodes) {
-  let path = '';
+  // Joined once, because a cached string built with `+=` may keep all its pieces.
+  const commands = [];
   let rightEdge = null;
   let leftX, leftY, rightX, rightY;
 
@@ -81,7 +82,7 @@ export function createOutlinePath(nodes) {
       leftY = round(start.y - inX * start.radius);
       rightX = round(start.x - inY * start.radius);
       rightY = round(start.y + inX * start.radius);
-      path += `M${leftX} ${leftY}`;
+      commands.push(`M${leftX} ${leftY}`);
       rightEdge = [`${formatCap(rightX, rightY, leftX, leftY)}z`];
     }
 
@@ -100,7 +101,7 @@ export function createOutlinePath(nodes) {
     const rightControlY = round(control.y - controlOffsetY) - nextRightY;
     const leftEnd = `${nextLeftX - leftX} ${nextLeftY - leftY}`;
     const rightEnd = `${rightX - nextRightX} ${rightY - nextRightY}`;
-    path += `q${leftControlX} ${leftControlY} ${leftEnd}`;
+    commands.push(`q${leftControlX} ${leftControlY} ${leftEnd}`);
     rightEdge.push(`q${rightControlX} ${rightControlY} ${rightEnd}`);
     leftX = nextLeftX;
     leftY = nextLeftY;
@@ -111,10 +112,12 @@ export function createOutlinePath(nodes) {
   traceCentreline(nodes, (start, control, end, isRunEnd) => {
     addCurve(start, control, end, 0);
     if (isRunEnd) {
-      path += formatCap(leftX, leftY, rightX, rightY);
-      path += rightEdge.reverse().join('');
+      commands.push(
+        formatCap(leftX, leftY, rightX, rightY),
+        rightEdge.reverse().join(''),
+      );
       rightEdge = null;
     }
   });
-  return path;
+  return commands.join('');
 }
