@@ -56,7 +56,12 @@ export async function cloneDatabase(source, target) {
       await session.execute(`DELETE FROM ${name}`);
     }
     for (const {name} of tables) {
-      for (const row of await source.query(`SELECT * FROM ${name}`)) {
+      // `sortKey` exceeds the integers that a JavaScript number holds exactly.
+      const columns =
+        name === 'searchTexts'
+          ? 'CAST(sortKey AS TEXT), entryId, pageId, foldedText'
+          : '*';
+      for (const row of await source.query(`SELECT ${columns} FROM ${name}`)) {
         const values = Object.values(row);
         await session.execute(
           `INSERT INTO ${name} VALUES (${values.map(() => '?')})`,
