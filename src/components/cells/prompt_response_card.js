@@ -28,5 +28,5 @@ export function PromptResponseCard({entry, onPress}) {
 }
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, justifyContent: 'center'},
+  card: {flexGrow: 1},
 });

@@ -50,6 +50,7 @@ export const SyncSection = observer(function SyncSection() {
           role="status"
           aria-live="polite"
           icon={CloudAlert}
+          tone="danger"
           label={problem.title}
           detail={problem.nextStep}
         />

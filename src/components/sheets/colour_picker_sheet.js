@@ -110,7 +110,6 @@ export const ColourPickerSheet = observer(function ColourPickerView({payload}) {
         returnKeyType="done"
         onChangeText={changeHexText}
         onSubmitEditing={confirmColour}>
-        {' '}
         <View style={[styles.sample, {backgroundColor: selection.colour}]} />
       </TextField>
       <CustomColourButton colour={selection.colour} />
