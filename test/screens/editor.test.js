@@ -30,7 +30,7 @@ async function openNewPage() {
   return registry;
 }
 
-const waitUntilSaved = () => screen.findByText('Saved', {}, {timeout: 10000});
+const waitUntilSaved = () => screen.findByText('Saved');
 
 function drawStroke(y) {
   const stylusView = screen.UNSAFE_getByType('StylusView');

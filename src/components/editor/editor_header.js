@@ -97,10 +97,7 @@ export const EditorHeader = observer(function EditorHeaderView({
           />
         </>
       )}
-      <EntryMenu
-        openEntry={openEntry}
-        onToggleZoom={() => canvasRef.current.toggleZoom()}
-      />
+      <EntryMenu openEntry={openEntry} canvasRef={canvasRef} />
     </PalmGuard>
   );
 });

@@ -9,7 +9,7 @@ import {useEntryCommands} from './use_entry_commands';
 /** Everything that the header has no room for, and a route to each gesture's action. */
 export const EntryMenu = observer(function EntryMenuView({
   openEntry,
-  onToggleZoom,
+  canvasRef,
 }) {
   const {editor, settings} = useStores();
   const isCompact = useIsCompact();
@@ -29,7 +29,11 @@ export const EntryMenu = observer(function EntryMenuView({
     },
     isCompact &&
       !isDraft && {title: 'Page overview', onPress: commands.showOverview},
-    {title: 'Zoom in or out', onPress: onToggleZoom},
+    {
+      title: 'Scroll down or to top',
+      onPress: () => canvasRef.current.stepScroll(),
+    },
+    {title: 'Zoom in or out', onPress: () => canvasRef.current.toggleZoom()},
     {title: 'Paper', onPress: commands.showPaper},
     {
       title: 'Draw with finger',

@@ -59,7 +59,7 @@ import {getGutter} from './viewport';
  *   points: the stylus, else its last sample, else the centre.
  * @param {({x, y, action}) => void} props.onDoubleTap Of the stylus; likewise.
  * @param {object} props.ref Receives `getStrokeInProgress()` (a stroke that is
- *   not yet in `page.ink`, or null) and `toggleZoom()`.
+ *   not yet in `page.ink`, or null), `stepScroll()` and `toggleZoom()`.
  */
 export function PageCanvas({
   ref,
@@ -118,6 +118,7 @@ export function PageCanvas({
     () => ({
       getStrokeInProgress: () =>
         openPageRef.current?.getStrokeInProgress() ?? null,
+      stepScroll: () => openPageRef.current?.stepScroll(),
       toggleZoom: () => openPageRef.current?.toggleZoom(),
     }),
     [],

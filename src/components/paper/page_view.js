@@ -19,7 +19,7 @@ import {PageInkLayers} from './page_ink_layers';
 import {PageNumber} from './page_number';
 import {Ruling} from './ruling';
 import {TypedTextLayer} from './typed_text_layer';
-import {revealRows, toggleZoom, useCamera} from './use_camera';
+import {revealRows, stepScroll, toggleZoom, useCamera} from './use_camera';
 import {useInkInput} from './use_ink_input';
 import {useNavigationGestures} from './use_navigation_gestures';
 import {createViewport, getLastUncoveredRow} from './viewport';
@@ -102,6 +102,7 @@ export const PageView = memo(function PageView({
   useImperativeHandle(ref, () => ({
     handleStylusSamples,
     getStrokeInProgress: () => input.getStrokeInProgress(),
+    stepScroll: () => scheduleOnUI(stepScroll, camera, viewport),
     toggleZoom: () =>
       scheduleOnUI(toggleZoom, camera, viewport, {x: 0, y: viewport.topInset}),
   }));

@@ -9,10 +9,17 @@ import {
 import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 
 import {isShallowEqual} from './is_shallow_equal';
-import {clampCamera, getRenderRegion, isZoomed, zoomCamera} from './viewport';
+import {
+  clampCamera,
+  getRenderRegion,
+  getScrollRanges,
+  isZoomed,
+  zoomCamera,
+} from './viewport';
 
 const TRANSITION = {duration: 220};
 const DOUBLE_TAP_ZOOM = 2.5;
+const SCROLL_STEP_SHARE = 0.8;
 // A touch that has moved the page further than this was meant to.
 const MAX_PALM_SLIDE = 96;
 
@@ -73,6 +80,17 @@ export function toggleZoom(camera, viewport, focus) {
       rasterScale.set(isFinished ? target.scale : scale.get());
     }),
   );
+}
+
+/** Scrolls down by most of the view's height, or from the end back to the top. */
+export function stepScroll(camera, viewport) {
+  'worklet';
+  const {y, scale} = readCamera(camera);
+  const {height, topInset, bottomInset} = viewport;
+  const [endY, startY] = getScrollRanges(viewport, scale).y;
+  const step = (height - topInset - bottomInset) * SCROLL_STEP_SHARE;
+  const targetY = y - endY < 1 ? startY : Math.max(endY, y - step);
+  camera.y.set(withTiming(targetY, TRANSITION));
 }
 
 /** Scrolls as little as puts page rows `top` to `bottom` between the insets. */

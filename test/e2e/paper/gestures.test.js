@@ -1,4 +1,4 @@
-import {getButton, getPageBox} from '../editor/support';
+import {chooseMenuItem, getButton, getPageBox} from '../editor/support';
 import {
   drawRow,
   getBrightness,
@@ -101,6 +101,18 @@ for (const mode of ['Ink', 'Type']) {
     await expect.poll(async () => (await getPageBox(page)).y).toBe(y - 120);
   });
 }
+
+test('the menu scrolls to the end of the page, and then to its top', async ({
+  page,
+}) => {
+  await openBlankPage(page);
+  const before = await getPageBox(page);
+  const getTop = async () => (await getPageBox(page)).y;
+  await chooseMenuItem(page, 'Scroll down or to top');
+  await expect.poll(getTop).toBeLessThan(before.y - 260);
+  await chooseMenuItem(page, 'Scroll down or to top');
+  await expect.poll(getTop).toBe(before.y);
+});
 
 test('a pinch zooms about the fingers', async ({page}) => {
   await openBlankPage(page);
