@@ -2,6 +2,7 @@
 import CRC32 from 'crc-32';
 
 import {CodedError} from '../utils/coded_error';
+import {mapInSteps, runSteps} from '../utils/steps';
 import {
   ByteReader,
   concatenateBytes,
@@ -175,6 +176,10 @@ export function encodeStrokes(strokes) {
  * caller must not modify it afterwards.
  */
 export function decodeStrokes(blob) {
+  return runSteps(decodeStrokesInSteps(blob));
+}
+
+export function* decodeStrokesInSteps(blob) {
   if (blob === null) {
     return [];
   }
@@ -188,6 +193,7 @@ export function decodeStrokes(blob) {
     const start = reader.offset;
     bodies.push(reader.readBytes(reader.readUnsigned()));
     strokeRecords.push(createRecord(blob.subarray(start, reader.offset)));
+    yield;
   }
   const stored = reader.readBytes(CHECKSUM_LENGTH);
   const expected = computeChecksumBytes(
@@ -197,7 +203,7 @@ export function decodeStrokes(blob) {
   if (reader.hasMore || expected.some((byte, i) => byte !== stored[i])) {
     throw new CodedError('corrupt', 'strokesBlob checksum mismatch');
   }
-  return bodies.map((body, index) => {
+  return yield* mapInSteps(bodies, (body, index) => {
     const stroke = decodeRecordBody(body);
     records.set(stroke, strokeRecords[index]);
     return stroke;

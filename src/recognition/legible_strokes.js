@@ -24,7 +24,7 @@ function isStrokeCovered(stroke, whiteInkStrokes) {
 }
 
 /** Returns the pen and pencil strokes that later white ink has not covered. */
-export function selectLegibleStrokes(strokes) {
+export function* selectLegibleStrokes(strokes) {
   const laterWhiteInk = [];
   const legibleStrokes = [];
   for (const stroke of [...strokes].reverse()) {
@@ -36,6 +36,7 @@ export function selectLegibleStrokes(strokes) {
     ) {
       legibleStrokes.push(stroke);
     }
+    yield;
   }
   return legibleStrokes.reverse();
 }

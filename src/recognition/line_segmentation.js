@@ -1,7 +1,8 @@
 // Groups strokes into lines of text by their positions alone, because writing
 // need not follow the ruling. Thresholds are multiples of the page's letter height.
 import {uniteBounds} from '../ink/bounds';
-import {getStrokePoints} from '../ink/stroke';
+import {getStrokePoints, SAMPLE_STRIDE, UNITS_PER_POINT} from '../ink/stroke';
+import {mapInSteps, runSteps} from '../utils/steps';
 import {selectLegibleStrokes} from './legible_strokes';
 
 const MIN_LETTER_HEIGHT = 6;
@@ -19,23 +20,25 @@ const CENTRE_SMOOTHING = 0.3;
 const STROKE_INTERVAL_MS = 100;
 
 function measureStroke(stroke, index) {
-  const points = getStrokePoints(stroke);
+  const {samples} = stroke;
   let left = Infinity;
   let top = Infinity;
   let right = -Infinity;
   let bottom = -Infinity;
   let sumY = 0;
-  for (const {x, y} of points) {
+  for (let offset = 0; offset < samples.length; offset += SAMPLE_STRIDE) {
+    const x = samples[offset] / UNITS_PER_POINT;
+    const y = samples[offset + 1] / UNITS_PER_POINT;
     left = x < left ? x : left;
     right = x > right ? x : right;
     top = y < top ? y : top;
     bottom = y > bottom ? y : bottom;
     sumY += y;
   }
-  const centre = sumY / points.length;
+  const centre = sumY / (samples.length / SAMPLE_STRIDE);
   return {
     index,
-    points,
+    stroke,
     left,
     top,
     right,
@@ -66,7 +69,7 @@ function findNearest(candidates, getDistance, limit) {
 }
 
 /** Sweeps from left to right, continuing the nearest line or starting one. */
-function groupLetters(letters, letterHeight) {
+function* groupLetters(letters, letterHeight) {
   const lines = [];
   for (const letter of [...letters].sort((a, b) => a.left - b.left)) {
     const line = findNearest(
@@ -88,12 +91,13 @@ function groupLetters(letters, letterHeight) {
         centre: letter.centre,
       });
     }
+    yield;
   }
   return lines.map(line => line.shapes);
 }
 
 /** Adds each mark to the line of its nearest letter. Returns the marks that are near none. */
-function attachMarks(lines, marks, letterHeight) {
+function* attachMarks(lines, marks, letterHeight) {
   const limit = MAX_MARK_DISTANCE * letterHeight;
   const candidates = lines.map(line => ({
     line,
@@ -111,12 +115,13 @@ function attachMarks(lines, marks, letterHeight) {
         : Math.min(...letters.map(getLetterDistance));
     const nearest = findNearest(candidates, getLineDistance, limit);
     (nearest?.line ?? strayMarks).push(mark);
+    yield;
   }
   return strayMarks;
 }
 
 /** Returns lines of `shapes`, in no order. Stray marks are grouped again, as smaller writing. */
-function groupShapes(shapes) {
+function* groupShapes(shapes) {
   const letterHeight = estimateLetterHeight(shapes);
   const minHeight = letterHeight * MIN_LETTER_FRACTION;
   const maxHeight = Math.max(
@@ -128,13 +133,13 @@ function groupShapes(shapes) {
   );
   const marks = shapes.filter(({height}) => height < minHeight);
   if (letters.length === 0) {
-    return groupLetters(marks, letterHeight);
+    return yield* groupLetters(marks, letterHeight);
   }
-  const lines = groupLetters(letters, letterHeight);
-  const strayMarks = attachMarks(lines, marks, letterHeight);
+  const lines = yield* groupLetters(letters, letterHeight);
+  const strayMarks = yield* attachMarks(lines, marks, letterHeight);
   return strayMarks.length === 0
     ? lines
-    : [...lines, ...groupShapes(strayMarks)];
+    : [...lines, ...(yield* groupShapes(strayMarks))];
 }
 
 /** Orders lines from top to bottom, and parts of one row from left to right. */
@@ -158,21 +163,21 @@ function sortLines(lines, letterHeight) {
 }
 
 /** Strokes keep their writing order, and time increases across them. */
-function createRecognizerLine(shapes) {
+function* createRecognizerLine(shapes) {
   const {left, top, right, bottom} = shapes.reduce(uniteBounds);
   let startTime = 0;
-  const strokes = [...shapes]
-    .sort((a, b) => a.index - b.index)
-    .map(shape => {
-      const timeOffset = startTime - shape.points[0].t;
-      const points = shape.points.map(({x, y, t}) => ({
-        x: x - left,
-        y: y - top,
-        t: t + timeOffset,
-      }));
-      startTime = points[points.length - 1].t + STROKE_INTERVAL_MS;
-      return points;
-    });
+  const writtenShapes = [...shapes].sort((a, b) => a.index - b.index);
+  const strokes = yield* mapInSteps(writtenShapes, ({stroke}) => {
+    const points = getStrokePoints(stroke);
+    const timeOffset = startTime - points[0].t;
+    const linePoints = points.map(({x, y, t}) => ({
+      x: x - left,
+      y: y - top,
+      t: t + timeOffset,
+    }));
+    startTime = linePoints[linePoints.length - 1].t + STROKE_INTERVAL_MS;
+    return linePoints;
+  });
   return {left, top, width: right - left, height: bottom - top, strokes};
 }
 
@@ -181,10 +186,19 @@ function createRecognizerLine(shapes) {
  * `{left, top, width, height, strokes}`, with points relative to `left` and `top`.
  */
 export function segmentLines(strokes) {
-  const shapes = selectLegibleStrokes(strokes).map(measureStroke);
-  return shapes.length === 0
-    ? []
-    : sortLines(groupShapes(shapes), estimateLetterHeight(shapes)).map(
-        createRecognizerLine,
-      );
+  return runSteps(segmentLinesInSteps(strokes));
+}
+
+export function* segmentLinesInSteps(strokes) {
+  const legibleStrokes = yield* selectLegibleStrokes(strokes);
+  const shapes = yield* mapInSteps(legibleStrokes, measureStroke);
+  if (shapes.length === 0) {
+    return [];
+  }
+  const groups = yield* groupShapes(shapes);
+  const lines = [];
+  for (const group of sortLines(groups, estimateLetterHeight(shapes))) {
+    lines.push(yield* createRecognizerLine(group));
+  }
+  return lines;
 }

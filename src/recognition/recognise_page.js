@@ -1,18 +1,23 @@
-import {decodeStrokes} from '../ink/codec';
-import {yieldToEventLoop} from '../utils/yield_to_event_loop';
-import {segmentLines} from './line_segmentation';
+import {decodeStrokesInSteps} from '../ink/codec';
+import {runStepsInTasks} from '../utils/steps';
+import {segmentLinesInSteps} from './line_segmentation';
 
-/** Returns the text of the handwriting in `strokesBlob`, with a line break between lines. */
-export async function recognisePage(recognizer, strokesBlob) {
-  await yieldToEventLoop();
-  const strokes = decodeStrokes(strokesBlob);
-  await yieldToEventLoop();
-  const lines = segmentLines(strokes);
-  if (lines.length === 0) {
-    return '';
+function* readLines(strokesBlob) {
+  return yield* segmentLinesInSteps(yield* decodeStrokesInSteps(strokesBlob));
+}
+
+/**
+ * Returns the text of the handwriting in `strokesBlob`, with a line break between
+ * lines. Rejects with the code 'cancelled' if `canContinue()` turns false before
+ * the lines are found.
+ */
+export async function recognisePage(recognizer, strokesBlob, canContinue) {
+  const lines = await runStepsInTasks(readLines(strokesBlob), canContinue);
+  const texts = [];
+  // One line a call, because copying the points to native code blocks JavaScript.
+  for (const line of lines) {
+    texts.push(...(await recognizer.recogniseLines([line])));
   }
-  await yieldToEventLoop();
-  const texts = await recognizer.recogniseLines(lines);
   return texts
     .map(text => text.trim())
     .filter(Boolean)

@@ -80,9 +80,18 @@ export const Recognition = types
 
     async function recogniseAndStore({id: pageId, revision, strokesBlob}) {
       // Null takes the page out of the queue until its next edit.
-      const recognisedText = await recognisePage(recognizer, strokesBlob).catch(
-        () => null,
-      );
+      let recognisedText = null;
+      try {
+        recognisedText = await recognisePage(
+          recognizer,
+          strokesBlob,
+          canContinue,
+        );
+      } catch (error) {
+        if (error.code === 'cancelled' && !canContinue()) {
+          return;
+        }
+      }
       await database.write(
         session =>
           updateRecognisedText(session, {pageId, revision, recognisedText}),

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import {when} from 'mobx';
 import {IDLE_DELAY_MS} from '../../src/stores/Recognition';
 import {createInk, launchJournal} from '../support/journal_fixture';
 import {createSqliteDriver} from '../support/sqlite_driver';
@@ -61,6 +62,22 @@ describe('the queue', () => {
     }
 
     expect(recognizer.recogniseLines).not.toHaveBeenCalled();
+  });
+
+  test('leaves a page queued when the app goes inactive during its run', async () => {
+    const pageId = await addInkPage();
+    const stopWatching = when(
+      () => journal.recognition.status === 'recognising',
+      () => journal.lifecycle.setAppState('background'),
+    );
+    await waitForQueue();
+    stopWatching();
+    expect(recognizer.recogniseLines).not.toHaveBeenCalled();
+
+    journal.lifecycle.setAppState('active');
+    await waitForQueue();
+
+    expect(await readText(pageId)).toBe('river');
   });
 
   test('leaves a backlog until the editor closes', async () => {
