@@ -1,3 +1,4 @@
+import {executeSql} from '../e2e/editor/support';
 import {captureScreen, reloadApp, setStandInState} from '../e2e/support';
 
 const VARIANT = {isVariant: true};
@@ -40,14 +41,19 @@ captureScreen('locked', {}, async page => {
 
 captureScreen(
   'settings_recognition',
-  {...VARIANT, recognizerConsent: 'required', recognizer: 'unavailable'},
+  {
+    ...VARIANT,
+    journal: 'week',
+    recognizerConsent: 'required',
+    recognizer: 'unavailable',
+  },
   async page => {
+    await page.getByTestId('entry-cell').first().waitFor();
+    await executeSql(page, 'UPDATE pages SET needsRecognition = 1');
     await openSettings(page);
     await page.getByRole('switch', {name: 'Search my handwriting'}).click();
     await page.getByRole('button', {name: 'Turn on'}).click();
-    await page
-      .getByRole('switch', {name: 'Search my handwriting', checked: true})
-      .waitFor();
+    await page.getByText('Handwriting search isn’t ready').waitFor();
   },
 );
 

@@ -10,13 +10,13 @@ const MODES = [
 
 export const ModeSwitch = observer(function ModeSwitchView({openEntry}) {
   const {toolbox} = useStores().editor;
-  const guard = usePalmGuard();
+  const guardPress = usePalmGuard();
   return (
     <SegmentedControl
       label="Mode"
       options={MODES}
       value={openEntry.mode}
-      onChange={guard(mode => {
+      onChange={guardPress(mode => {
         toolbox.closeMenus();
         openEntry.setMode(mode);
       })}

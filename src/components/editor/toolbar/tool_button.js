@@ -12,7 +12,7 @@ import {useToolCommands} from '../use_tool_commands';
 /** A press selects `tool`, a second press shows its options, and a long press opens the radial menu. */
 export const ToolButton = observer(function ToolButtonView({openEntry, tool}) {
   const {toolbox} = useStores().editor;
-  const guard = usePalmGuard();
+  const guardPress = usePalmGuard();
   const {selectTool} = useToolCommands(openEntry);
   const longPress = useRadialMenuLongPress(openEntry);
   const isSelected = toolbox.tool === tool && openEntry.mode === 'ink';
@@ -41,7 +41,7 @@ export const ToolButton = observer(function ToolButtonView({openEntry, tool}) {
             isSelected ? 'Shows the tool’s options' : undefined
           }
           aria-pressed={isSelected}
-          onPress={guard(handlePress)}
+          onPress={guardPress(handlePress)}
         />
       </View>
     </GestureDetector>

@@ -24,7 +24,7 @@ export const CompactToolbar = observer(function CompactToolbarView({
 }) {
   const {toolbox} = useStores().editor;
   const styles = useStyles();
-  const guard = usePalmGuard();
+  const guardPress = usePalmGuard();
   const {pickColour} = useToolCommands(openEntry);
   return (
     <FloatingSurface role="toolbar" style={[styles.toolbar, styles.compact]}>
@@ -34,7 +34,7 @@ export const CompactToolbar = observer(function CompactToolbarView({
       <Swatch
         label="Colour"
         colour={toolbox.colour}
-        onPress={guard(pickColour)}
+        onPress={guardPress(pickColour)}
       />
       <AddPageButton openEntry={openEntry} />
     </FloatingSurface>
@@ -64,7 +64,7 @@ export const RegularToolbar = observer(function RegularToolbarView({
   const {editor, settings} = useStores();
   const {toolbox} = editor;
   const styles = useStyles();
-  const guard = usePalmGuard();
+  const guardPress = usePalmGuard();
   const {selectColour, pickColour} = useToolCommands(openEntry);
   return (
     <FloatingSurface role="toolbar" style={styles.toolbar}>
@@ -80,11 +80,15 @@ export const RegularToolbar = observer(function RegularToolbarView({
             key={colour}
             colour={colour}
             isSelected={colour === toolbox.colour}
-            onPress={guard(() => selectColour(colour))}
+            onPress={guardPress(() => selectColour(colour))}
           />
         ))}
       </View>
-      <IconButton label="Colour" icon={Palette} onPress={guard(pickColour)} />
+      <IconButton
+        label="Colour"
+        icon={Palette}
+        onPress={guardPress(pickColour)}
+      />
     </FloatingSurface>
   );
 });
