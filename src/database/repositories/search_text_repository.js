@@ -1,4 +1,5 @@
 // `sortKey` keeps the table in date order. Each date has a range of 2^32 keys.
+// Keys exceed 2^53, so they must not be read into JavaScript.
 import {foldText} from '../../utils/fold_text';
 
 /** Returns SQL for the first key of the date that `dateSql` evaluates to. */
