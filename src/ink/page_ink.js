@@ -12,9 +12,25 @@ const CHUNK_STROKE_COUNT = 16;
 const UNDER_INK_OFFSET = 2 ** 30;
 const NO_CHUNKS = [];
 
-const getChunkBounds = memoiseByObject(({strokes}) =>
-  strokes.map(getStrokeBounds).reduce(uniteBounds),
-);
+const measureChunk = memoiseByObject(({strokes}) => {
+  const strokeBounds = strokes.map(getStrokeBounds);
+  return {strokes, strokeBounds, bounds: strokeBounds.reduce(uniteBounds)};
+});
+
+const measureTile = memoiseByObject(chunks => chunks.map(measureChunk));
+
+/** Adds the strokes of a tile's `chunks` whose bounds overlap `area` to the Set `results`. */
+function collectStrokes(chunks, area, results) {
+  for (const {strokes, strokeBounds, bounds} of measureTile(chunks)) {
+    if (doBoundsOverlap(bounds, area)) {
+      for (let index = 0; index < strokes.length; index++) {
+        if (doBoundsOverlap(strokeBounds[index], area)) {
+          results.add(strokes[index]);
+        }
+      }
+    }
+  }
+}
 
 /**
  * One page's strokes. Adding, removing and restoring a stroke touch only the
@@ -90,16 +106,10 @@ export class PageInk {
     };
     const candidates = new Set();
     for (const tileKey of getCellKeys(area, TILE_SIZE)) {
-      for (const chunk of this.getTile(tileKey)) {
-        if (doBoundsOverlap(getChunkBounds(chunk), area)) {
-          chunk.strokes.forEach(stroke => candidates.add(stroke));
-        }
-      }
+      collectStrokes(this.getTile(tileKey), area, candidates);
     }
-    return [...candidates].filter(
-      stroke =>
-        doBoundsOverlap(getStrokeBounds(stroke), area) &&
-        isStrokeHit(stroke, from, to, radius),
+    return [...candidates].filter(stroke =>
+      isStrokeHit(stroke, from, to, radius),
     );
   }
 
