@@ -44,6 +44,12 @@ function drawStroke(y) {
 
 const pressMode = name => fireEvent.press(screen.getByRole('radio', {name}));
 
+function chooseMenuItem(title) {
+  const menu = screen.getByLabelText('More');
+  const {id} = menu.props.actions.find(action => action.title === title);
+  fireEvent(menu, 'pressAction', {nativeEvent: {event: id}});
+}
+
 beforeEach(() => Touchable.mockImplementation(ActualTouchable));
 afterEach(() => {
   jest.useRealTimers();
@@ -121,4 +127,22 @@ test('a render error saves the open page without waiting for the timer', async (
   expect(await connection.execute('SELECT typedText FROM pages')).toEqual([
     {typedText: 'last words'},
   ]);
+});
+
+test('Earlier versions leaves the preview of a version that has been removed', async () => {
+  await openNewPage();
+  drawStroke(200);
+  await waitUntilSaved();
+  await act(async () =>
+    fireEvent.press(screen.getByRole('button', {name: 'Delete page'})),
+  );
+  await act(async () => chooseMenuItem('Earlier versions'));
+  fireEvent.press(await screen.findByRole('button', {name: /Cleared page/}));
+  await screen.findByRole('button', {name: 'All versions'});
+
+  await connection.execute('DELETE FROM pageVersions');
+  // Its save is the commit that makes the sheet read again.
+  drawStroke(300);
+
+  expect(await screen.findByText('No earlier versions')).toBeOnTheScreen();
 });

@@ -21,11 +21,15 @@ async function readVersion(session, versionId) {
 }
 
 /** An earlier version at full width, read-only. */
-export const VersionPreview = observer(function VersionPreviewView({version}) {
+export const VersionPreview = observer(function VersionPreviewView({
+  version,
+  isRestoring,
+}) {
   const {paper} = useStores().settings;
   const [width, setWidth] = useState(0);
   const query = useJournalQuery(
     useCallback(session => readVersion(session, version.id), [version.id]),
+    {isEnabled: !isRestoring},
   );
   return (
     <>

@@ -13,10 +13,7 @@ import {Sheet, useCloseSheet} from '../sheet';
 
 const RETENTION_NOTE = `Pages that you delete or clear, or that change on two devices at once, are kept here for ${RETENTION_DAYS} days.`;
 
-function VersionList({entryId, onSelect}) {
-  const query = useJournalQuery(
-    useCallback(session => listPageVersions(session, entryId), [entryId]),
-  );
+function VersionList({query, onSelect}) {
   if (!query.data) {
     return (
       <QueryState query={query} errorTitle="Versions couldn’t be loaded" />
@@ -37,7 +34,7 @@ function VersionList({entryId, onSelect}) {
         <VersionRow
           key={version.id}
           version={version}
-          onPress={() => onSelect(version)}
+          onPress={() => onSelect(version.id)}
         />
       ))}
     </Section>
@@ -47,8 +44,16 @@ function VersionList({entryId, onSelect}) {
 /** Lists the entry's earlier versions, and previews and restores one. */
 export function EarlierVersionsSheet({payload: {openEntry}}) {
   const closeSheet = useCloseSheet();
-  const [version, setVersion] = useState(null);
+  const {entryId} = openEntry;
+  const [versionId, setVersionId] = useState(null);
   const [isRestoring, setIsRestoring] = useState(false);
+  const query = useJournalQuery(
+    useCallback(session => listPageVersions(session, entryId), [entryId]),
+    // Restoring deletes the version, which stays in view until the sheet closes.
+    {isEnabled: !isRestoring},
+  );
+  // If another device removes the version, the sheet returns to the list.
+  const version = query.data?.find(({id}) => id === versionId);
 
   async function restoreVersion() {
     setIsRestoring(true);
@@ -65,16 +70,16 @@ export function EarlierVersionsSheet({payload: {openEntry}}) {
       <Button
         label="All versions"
         variant="secondary"
-        onPress={() => setVersion(null)}
+        onPress={() => setVersionId(null)}
       />
     </>
   );
   return (
     <Sheet title="Earlier versions" footer={footer}>
       {version ? (
-        <VersionPreview version={version} />
+        <VersionPreview version={version} isRestoring={isRestoring} />
       ) : (
-        <VersionList entryId={openEntry.entryId} onSelect={setVersion} />
+        <VersionList query={query} onSelect={setVersionId} />
       )}
     </Sheet>
   );
