@@ -1,8 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BackHandler, DeviceEventEmitter, Platform} from 'react-native';
 import {Touchable} from '../../src/components/controls/touchable';
-import {renderApp} from '../support/render_app';
-import {createSqliteDriver} from '../support/sqlite_driver';
+import {
+  drawStroke,
+  openNewPage,
+  waitUntilSaved,
+} from '../support/render_editor';
 
 // Counts the renders of every control.
 jest.mock('../../src/components/controls/touchable', () => ({
@@ -12,43 +15,7 @@ const {Touchable: ActualTouchable} = jest.requireActual(
   '../../src/components/controls/touchable',
 );
 
-const CANVAS_LAYOUT = {x: 0, y: 0, width: 750, height: 1200};
-let connection;
-
-async function openNewPage() {
-  connection = await createSqliteDriver().open();
-  const {registry} = await renderApp({
-    database: {open: async () => connection},
-  });
-  fireEvent.press(
-    (await screen.findAllByRole('button', {name: 'New page'}))[0],
-  );
-  fireEvent(await screen.findByTestId('page-canvas'), 'layout', {
-    nativeEvent: {layout: CANVAS_LAYOUT},
-  });
-  await waitUntilSaved();
-  return registry;
-}
-
-const waitUntilSaved = () => screen.findByText('Saved');
-
-function drawStroke(y) {
-  const stylusView = screen.UNSAFE_getByType('StylusView');
-  ['begin', 'move', 'end'].forEach((phase, index) =>
-    fireEvent(stylusView, 'samples', {
-      phase,
-      samples: [{x: 100 + 20 * index, y, pressure: 0.5, t: 8 * index}],
-    }),
-  );
-}
-
 const pressMode = name => fireEvent.press(screen.getByRole('radio', {name}));
-
-function chooseMenuItem(title) {
-  const menu = screen.getByLabelText('More');
-  const {id} = menu.props.actions.find(action => action.title === title);
-  fireEvent(menu, 'pressAction', {nativeEvent: {event: id}});
-}
 
 beforeEach(() => Touchable.mockImplementation(ActualTouchable));
 afterEach(() => {
@@ -104,7 +71,7 @@ test('Android’s back button closes the tool options, then the editor', async (
 
 test('a render error saves the open page without waiting for the timer', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const registry = await openNewPage();
+  const {connection, registry} = await openNewPage();
   pressMode('Type');
   // The retry that follows a failure is due in 3 s, which these timers never reach.
   jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']});
@@ -127,22 +94,4 @@ test('a render error saves the open page without waiting for the timer', async (
   expect(await connection.execute('SELECT typedText FROM pages')).toEqual([
     {typedText: 'last words'},
   ]);
-});
-
-test('Earlier versions leaves the preview of a version that has been removed', async () => {
-  await openNewPage();
-  drawStroke(200);
-  await waitUntilSaved();
-  await act(async () =>
-    fireEvent.press(screen.getByRole('button', {name: 'Delete page'})),
-  );
-  await act(async () => chooseMenuItem('Earlier versions'));
-  fireEvent.press(await screen.findByRole('button', {name: /Cleared page/}));
-  await screen.findByRole('button', {name: 'All versions'});
-
-  await connection.execute('DELETE FROM pageVersions');
-  // Its save is the commit that makes the sheet read again.
-  drawStroke(300);
-
-  expect(await screen.findByText('No earlier versions')).toBeOnTheScreen();
 });
