@@ -26,7 +26,7 @@ export function createDriveSyncStore({baseUrl} = {}) {
 
   /** Play services caches the token; its account is requested once for each. */
   async function connect({interactive = false} = {}) {
-    // Each run begins here, and one begins as the app enters the background.
+    // Each batch begins here, and a run begins as the app enters the background.
     keepTimersRunning();
     const accessToken = await driveAuthorization.getAccessToken({interactive});
     if (accessToken === null) {
